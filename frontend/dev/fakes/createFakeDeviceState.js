@@ -1,0 +1,44 @@
+const INITIAL_TIME_MS = Date.UTC(2027, 0, 10, 12);
+
+const createEmitter = () => {
+    const listeners = new Set();
+    return {
+        subscribe: (listener) => {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+        emit: (value) => [...listeners].forEach((listener) => listener(value)),
+    };
+};
+
+export const createFakeNetwork = () => {
+    const { subscribe, emit } = createEmitter();
+    let state = { isOnline: true, isMetered: false };
+    return {
+        subscribe,
+        getState: async () => state,
+        setState: (changes) => {
+            state = { ...state, ...changes };
+            emit(state);
+        },
+    };
+};
+
+export const createFakeAppState = () => {
+    const { subscribe, emit } = createEmitter();
+    return { subscribe, setState: emit };
+};
+
+/** A clock that moves only when a test moves it. */
+export const createFakeClock = (initialTimeMs = INITIAL_TIME_MS) => {
+    let timeMs = initialTimeMs;
+    return {
+        getTime: () => timeMs,
+        setTime: (nextTimeMs) => {
+            timeMs = nextTimeMs;
+        },
+        advanceTime: (durationMs) => {
+            timeMs += durationMs;
+        },
+    };
+};
