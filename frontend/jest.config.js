@@ -12,6 +12,11 @@ const ES_MODULE_PACKAGES = [
     "encoding-sniffer",
     "entities",
     "parse5",
+    "htmlparser2",
+    "domhandler",
+    "domelementtype",
+    "domutils",
+    "dom-serializer",
     "p-limit",
     "yocto-queue",
 ];

@@ -1,0 +1,36 @@
+import { BLOCK_TAGS, NON_TEXT_TAGS } from "./tags";
+
+const HIDING_STYLE_PATTERN = /display\s*:\s*none|visibility\s*:\s*hidden/i;
+
+export const isHidden = ({ attributes }) =>
+    attributes.hidden !== undefined || (attributes.style !== undefined && HIDING_STYLE_PATTERN.test(attributes.style));
+
+/** Returns the descendants of `element` that satisfy `predicate`, in document order. */
+export const findElements = (element, predicate, matches = []) => {
+    for (const child of element.children) {
+        if (typeof child === "string") continue;
+        if (predicate(child)) matches.push(child);
+        findElements(child, predicate, matches);
+    }
+    return matches;
+};
+
+/** Replaces each run of white space with one space. The pattern skips single spaces, which are most of the runs. */
+export const collapseWhiteSpace = (text) => text.replace(/\s{2,}|[^\S ]/g, " ").trim();
+
+const collectText = (element, parts) => {
+    for (const child of element.children) {
+        if (typeof child === "string") {
+            parts.push(child);
+        } else if (!NON_TEXT_TAGS.has(child.name) && !isHidden(child)) {
+            const separator = child.name === "br" || BLOCK_TAGS.has(child.name) ? " " : "";
+            parts.push(separator);
+            collectText(child, parts);
+            parts.push(separator);
+        }
+    }
+    return parts;
+};
+
+/** Returns the visible text inside `element`, with collapsed white space. */
+export const getVisibleText = (element) => collapseWhiteSpace(collectText(element, []).join(""));
