@@ -1,0 +1,80 @@
+export const BUSINESS_FEEDS = [
+    {
+        title: "BBC News: Business",
+        url: "https://feeds.bbci.co.uk/news/business/rss.xml",
+        kind: "article",
+        description: "Companies and the economy, from the BBC",
+    },
+    {
+        title: "CNBC",
+        url: "https://www.cnbc.com/id/100003114/device/rss/rss.html",
+        kind: "article",
+        description: "Top business and market stories",
+    },
+    {
+        title: "The Wall Street Journal: Markets",
+        url: "https://feeds.content.dowjones.io/public/rss/RSSMarketsMain",
+        kind: "article",
+        description: "Stocks, bonds, commodities and deals",
+    },
+    {
+        title: "MarketWatch",
+        url: "https://feeds.content.dowjones.io/public/rss/mw_topstories",
+        kind: "article",
+        description: "Market news and personal finance",
+    },
+    {
+        title: "The Economist: Finance and Economics",
+        url: "https://www.economist.com/finance-and-economics/rss.xml",
+        kind: "article",
+        description: "Weekly analysis of the world economy",
+    },
+    {
+        title: "Financial Times: Markets",
+        url: "https://www.ft.com/markets?format=rss",
+        kind: "article",
+        description: "Global markets news and analysis",
+    },
+    {
+        title: "Fortune",
+        url: "https://fortune.com/feed",
+        kind: "article",
+        description: "Companies, leaders and the economy",
+    },
+    {
+        title: "Forbes: Business",
+        url: "https://www.forbes.com/business/feed/",
+        kind: "article",
+        description: "Industries, companies and the people behind them",
+    },
+    {
+        title: "Inc.",
+        url: "https://www.inc.com/rss/",
+        kind: "article",
+        description: "Advice and news for founders and small businesses",
+    },
+    {
+        title: "Planet Money",
+        url: "https://feeds.npr.org/510289/podcast.xml",
+        kind: "podcast",
+        description: "NPR explains the economy through stories",
+    },
+    {
+        title: "EconTalk",
+        url: "https://feeds.simplecast.com/wgl4xEgL",
+        kind: "podcast",
+        description: "Long interviews on economics and ideas",
+    },
+    {
+        title: "Acquired",
+        url: "https://feeds.transistor.fm/acquired",
+        kind: "podcast",
+        description: "Detailed histories of well-known companies",
+    },
+    {
+        title: "Freakonomics Radio",
+        url: "https://feeds.simplecast.com/Y8lFbOT4",
+        kind: "podcast",
+        description: "Everyday life through the lens of economics",
+    },
+];

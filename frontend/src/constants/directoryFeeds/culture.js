@@ -1,0 +1,80 @@
+export const CULTURE_FEEDS = [
+    {
+        title: "The New Yorker",
+        url: "https://www.newyorker.com/feed/everything",
+        kind: "article",
+        description: "Reporting, criticism, fiction and humor",
+    },
+    {
+        title: "BBC News: Entertainment and Arts",
+        url: "https://feeds.bbci.co.uk/news/entertainment_and_arts/rss.xml",
+        kind: "article",
+        description: "Film, music, television and arts news",
+    },
+    {
+        title: "Atlas Obscura",
+        url: "https://www.atlasobscura.com/feeds/latest",
+        kind: "article",
+        description: "Unusual places, history and food",
+    },
+    {
+        title: "Pitchfork",
+        url: "https://pitchfork.com/feed/feed-news/rss",
+        kind: "article",
+        description: "Music news, releases and tours",
+    },
+    {
+        title: "Variety",
+        url: "https://variety.com/feed/",
+        kind: "article",
+        description: "The business of film and television",
+    },
+    {
+        title: "IndieWire",
+        url: "https://www.indiewire.com/feed",
+        kind: "article",
+        description: "Film and television news and reviews",
+    },
+    {
+        title: "Book Riot",
+        url: "https://bookriot.com/feed/",
+        kind: "article",
+        description: "Book recommendations and publishing news",
+    },
+    {
+        title: "Artnet News",
+        url: "https://news.artnet.com/feed",
+        kind: "article",
+        description: "Art world and art market news",
+    },
+    {
+        title: "kottke.org",
+        url: "https://feeds.kottke.org/main",
+        kind: "article",
+        description: "A long-running blog of links and culture",
+    },
+    {
+        title: "Fresh Air",
+        url: "https://feeds.npr.org/381444908/podcast.xml",
+        kind: "podcast",
+        description: "NPR interviews on the arts and current issues",
+    },
+    {
+        title: "The Rest Is History",
+        url: "https://feeds.megaphone.fm/GLT4787413333",
+        kind: "podcast",
+        description: "Two historians tell stories from the past",
+    },
+    {
+        title: "Hit Parade",
+        url: "https://feeds.megaphone.fm/hitparade",
+        kind: "podcast",
+        description: "Pop music history, told through the charts",
+    },
+    {
+        title: "The Rewatchables",
+        url: "https://feeds.megaphone.fm/the-rewatchables",
+        kind: "podcast",
+        description: "The Ringer revisits favorite films",
+    },
+];

@@ -1,0 +1,80 @@
+export const DESIGN_FEEDS = [
+    {
+        title: "Dezeen",
+        url: "https://www.dezeen.com/feed/",
+        kind: "article",
+        description: "Architecture, interiors and design news",
+    },
+    {
+        title: "designboom",
+        url: "https://www.designboom.com/design/feed",
+        kind: "article",
+        description: "Product and industrial design projects",
+    },
+    {
+        title: "Smashing Magazine",
+        url: "https://www.smashingmagazine.com/feed/",
+        kind: "article",
+        description: "Guides for web designers and developers",
+    },
+    {
+        title: "A List Apart",
+        url: "https://alistapart.com/main/feed/",
+        kind: "article",
+        description: "Essays on web design, content and standards",
+    },
+    {
+        title: "Nielsen Norman Group",
+        url: "https://www.nngroup.com/feed/rss/",
+        kind: "article",
+        description: "Research-based guidance on user experience",
+    },
+    {
+        title: "UX Collective",
+        url: "https://uxdesign.cc/feed",
+        kind: "article",
+        description: "Community essays on UX and product design",
+    },
+    {
+        title: "Design Milk: Interiors",
+        url: "https://design-milk.com/category/interior-design/feed/",
+        kind: "article",
+        description: "Modern homes and interior design",
+    },
+    {
+        title: "Architectural Digest",
+        url: "https://www.architecturaldigest.com/feed/rss",
+        kind: "article",
+        description: "Homes, decorating and architecture",
+    },
+    {
+        title: "FlowingData",
+        url: "https://flowingdata.com/feed",
+        kind: "article",
+        description: "Charts, maps and data visualization",
+    },
+    {
+        title: "99% Invisible",
+        url: "https://feeds.simplecast.com/BqbsxVfO",
+        kind: "podcast",
+        description: "The unnoticed design that shapes the world",
+    },
+    {
+        title: "Twenty Thousand Hertz",
+        url: "https://feeds.megaphone.fm/20k",
+        kind: "podcast",
+        description: "The stories behind recognizable sounds",
+    },
+    {
+        title: "Design Details",
+        url: "https://feeds.simplecast.com/eew_vyNL",
+        kind: "podcast",
+        description: "Conversations on designing digital products",
+    },
+    {
+        title: "Dressed: The History of Fashion",
+        url: "https://feeds.megaphone.fm/ARML9655034287",
+        kind: "podcast",
+        description: "The social and cultural history of clothing",
+    },
+];

@@ -1,0 +1,92 @@
+export const NEWS_FEEDS = [
+    {
+        title: "BBC News: World",
+        url: "https://feeds.bbci.co.uk/news/world/rss.xml",
+        kind: "article",
+        description: "International news from the BBC",
+    },
+    {
+        title: "NPR News",
+        url: "https://feeds.npr.org/1001/rss.xml",
+        kind: "article",
+        description: "US and world news from public radio",
+    },
+    {
+        title: "The New York Times",
+        url: "https://rss.nytimes.com/services/xml/rss/nyt/HomePage.xml",
+        kind: "article",
+        description: "Top stories from the Times home page",
+    },
+    {
+        title: "The Guardian: World",
+        url: "https://www.theguardian.com/world/rss",
+        kind: "article",
+        description: "International reporting from the British daily",
+    },
+    {
+        title: "Al Jazeera",
+        url: "https://www.aljazeera.com/xml/rss/all.xml",
+        kind: "article",
+        description: "World news from the Qatar-based network",
+    },
+    {
+        title: "Sky News: World",
+        url: "https://feeds.skynews.com/feeds/rss/world.xml",
+        kind: "article",
+        description: "International headlines from the UK broadcaster",
+    },
+    {
+        title: "Fox News",
+        url: "https://moxie.foxnews.com/google-publisher/latest.xml",
+        kind: "article",
+        description: "Latest stories from the US cable network",
+    },
+    {
+        title: "New York Post",
+        url: "https://nypost.com/feed/",
+        kind: "article",
+        description: "News, sports and gossip from the New York tabloid",
+    },
+    {
+        title: "National Review",
+        url: "https://www.nationalreview.com/feed/",
+        kind: "article",
+        description: "Conservative news and commentary",
+    },
+    {
+        title: "Reason",
+        url: "https://reason.com/feed/",
+        kind: "article",
+        description: "Libertarian reporting on politics and culture",
+    },
+    {
+        title: "Foreign Affairs",
+        url: "https://www.foreignaffairs.com/rss.xml",
+        kind: "article",
+        description: "Essays on foreign policy and world politics",
+    },
+    {
+        title: "Global News Podcast",
+        url: "https://podcasts.files.bbci.co.uk/p02nq0gn.rss",
+        kind: "podcast",
+        description: "The day’s top stories from the BBC World Service",
+    },
+    {
+        title: "Up First",
+        url: "https://feeds.npr.org/510318/podcast.xml",
+        kind: "podcast",
+        description: "NPR’s short morning news briefing",
+    },
+    {
+        title: "WSJ What's News",
+        url: "https://video-api.wsj.com/podcast/rss/wsj/whats-news",
+        kind: "podcast",
+        description: "Business and world headlines on weekdays",
+    },
+    {
+        title: "Open to Debate",
+        url: "https://feeds.megaphone.fm/PNP1207584390",
+        kind: "podcast",
+        description: "Moderated debates on public questions",
+    },
+];

@@ -1,0 +1,86 @@
+export const PROGRAMMING_FEEDS = [
+    {
+        title: "Martin Fowler",
+        url: "https://martinfowler.com/feed.atom",
+        kind: "article",
+        description: "Software architecture and development practice",
+    },
+    {
+        title: "Julia Evans",
+        url: "https://jvns.ca/atom.xml",
+        kind: "article",
+        description: "Approachable explanations of how computers work",
+    },
+    {
+        title: "The GitHub Blog",
+        url: "https://github.blog/feed/",
+        kind: "article",
+        description: "Product and engineering news from GitHub",
+    },
+    {
+        title: "Stack Overflow Blog",
+        url: "https://stackoverflow.blog/feed/",
+        kind: "article",
+        description: "Essays and surveys on working in software",
+    },
+    {
+        title: "Mozilla Hacks",
+        url: "https://hacks.mozilla.org/feed/",
+        kind: "article",
+        description: "The web platform and Firefox, for developers",
+    },
+    {
+        title: "The Cloudflare Blog",
+        url: "https://blog.cloudflare.com/rss",
+        kind: "article",
+        description: "Networking, security and Cloudflare products",
+    },
+    {
+        title: "Rust Blog",
+        url: "https://blog.rust-lang.org/feed.xml",
+        kind: "article",
+        description: "Releases and news from the Rust project",
+    },
+    {
+        title: "CSS-Tricks",
+        url: "https://css-tricks.com/feed/",
+        kind: "article",
+        description: "CSS and front-end techniques",
+    },
+    {
+        title: "Lobsters",
+        url: "https://lobste.rs/rss",
+        kind: "article",
+        description: "Community-picked links about computing",
+    },
+    {
+        title: "Dan Luu",
+        url: "https://danluu.com/atom.xml",
+        kind: "article",
+        description: "Long essays on software, hardware and work",
+    },
+    {
+        title: "The Changelog",
+        url: "https://changelog.com/podcast/feed",
+        kind: "podcast",
+        description: "Interviews and news about open source",
+    },
+    {
+        title: "Syntax",
+        url: "https://feed.syntax.fm/rss",
+        kind: "podcast",
+        description: "Web development tips and discussion",
+    },
+    {
+        title: "Hanselminutes",
+        url: "https://feeds.simplecast.com/gvtxUiIf",
+        kind: "podcast",
+        description: "Scott Hanselman interviews people in technology",
+    },
+    {
+        title: "Soft Skills Engineering",
+        url: "https://softskills.audio/feed.xml",
+        kind: "podcast",
+        description: "Advice on the non-technical side of software jobs",
+    },
+];

@@ -1,0 +1,80 @@
+export const SCIENCE_FEEDS = [
+    {
+        title: "Nature",
+        url: "https://www.nature.com/nature.rss",
+        kind: "article",
+        description: "Research and news from the science journal",
+    },
+    {
+        title: "Quanta Magazine",
+        url: "https://api.quantamagazine.org/feed/",
+        kind: "article",
+        description: "Mathematics, physics, biology and computing",
+    },
+    {
+        title: "NASA",
+        url: "https://www.nasa.gov/news-release/feed/",
+        kind: "article",
+        description: "News releases from the US space agency",
+    },
+    {
+        title: "New Scientist",
+        url: "https://www.newscientist.com/feed/home/",
+        kind: "article",
+        description: "Science and technology news and features",
+    },
+    {
+        title: "ScienceDaily",
+        url: "https://www.sciencedaily.com/rss/all.xml",
+        kind: "article",
+        description: "Research news from universities and journals",
+    },
+    {
+        title: "Phys.org",
+        url: "https://phys.org/rss-feed/",
+        kind: "article",
+        description: "Daily research news across the sciences",
+    },
+    {
+        title: "Popular Science",
+        url: "https://www.popsci.com/feed/",
+        kind: "article",
+        description: "Science and technology for general readers",
+    },
+    {
+        title: "Space.com",
+        url: "https://www.space.com/feeds/all",
+        kind: "article",
+        description: "Spaceflight, astronomy and skywatching",
+    },
+    {
+        title: "The New York Times: Science",
+        url: "https://rss.nytimes.com/services/xml/rss/nyt/Science.xml",
+        kind: "article",
+        description: "Space, nature and research news from the Times",
+    },
+    {
+        title: "Radiolab",
+        url: "https://feeds.simplecast.com/EmVW7VGp",
+        kind: "podcast",
+        description: "Sound-rich stories about science and people",
+    },
+    {
+        title: "Short Wave",
+        url: "https://feeds.npr.org/510351/podcast.xml",
+        kind: "podcast",
+        description: "Short science stories from NPR",
+    },
+    {
+        title: "The Infinite Monkey Cage",
+        url: "https://podcasts.files.bbci.co.uk/b00snr0w.rss",
+        kind: "podcast",
+        description: "Scientists and comedians on a BBC panel",
+    },
+    {
+        title: "Discovery",
+        url: "https://podcasts.files.bbci.co.uk/p002w557.rss",
+        kind: "podcast",
+        description: "Science documentaries from the BBC World Service",
+    },
+];

@@ -1,0 +1,80 @@
+export const SPORTS_FEEDS = [
+    {
+        title: "BBC Sport",
+        url: "https://feeds.bbci.co.uk/sport/rss.xml",
+        kind: "article",
+        description: "British and international sports news",
+    },
+    {
+        title: "ESPN",
+        url: "https://www.espn.com/espn/rss/news",
+        kind: "article",
+        description: "Headlines from US leagues and world sports",
+    },
+    {
+        title: "The Guardian: Sport",
+        url: "https://www.theguardian.com/uk/sport/rss",
+        kind: "article",
+        description: "Match reports, analysis and sports columns",
+    },
+    {
+        title: "Sky Sports",
+        url: "https://www.skysports.com/rss/12040",
+        kind: "article",
+        description: "Football, cricket, golf and Formula 1 news",
+    },
+    {
+        title: "Yahoo Sports",
+        url: "https://sports.yahoo.com/rss/",
+        kind: "article",
+        description: "News and analysis across US sports",
+    },
+    {
+        title: "SB Nation",
+        url: "https://www.sbnation.com/rss/index.xml",
+        kind: "article",
+        description: "Sports coverage from a fan’s point of view",
+    },
+    {
+        title: "Defector",
+        url: "https://defector.com/feed",
+        kind: "article",
+        description: "Worker-owned sports and culture writing",
+    },
+    {
+        title: "Autosport",
+        url: "https://www.autosport.com/rss/all/news/",
+        kind: "article",
+        description: "Formula 1, rallying and other motorsport",
+    },
+    {
+        title: "CBS Sports: NFL",
+        url: "https://www.cbssports.com/rss/headlines/nfl/",
+        kind: "article",
+        description: "American football news and analysis",
+    },
+    {
+        title: "Football Weekly",
+        url: "https://www.theguardian.com/football/series/footballweekly/podcast.xml",
+        kind: "podcast",
+        description: "The Guardian’s panel show on soccer",
+    },
+    {
+        title: "30 for 30 Podcasts",
+        url: "https://feeds.megaphone.fm/ESP5765452710",
+        kind: "podcast",
+        description: "Sports documentaries from ESPN",
+    },
+    {
+        title: "Test Match Special",
+        url: "https://podcasts.files.bbci.co.uk/p02nrsl2.rss",
+        kind: "podcast",
+        description: "Cricket analysis and interviews from the BBC",
+    },
+    {
+        title: "Fantasy Footballers",
+        url: "https://feeds.megaphone.fm/fantasy-football",
+        kind: "podcast",
+        description: "Fantasy advice for the NFL season",
+    },
+];

@@ -1,0 +1,86 @@
+export const TECHNOLOGY_FEEDS = [
+    {
+        title: "Ars Technica",
+        url: "https://arstechnica.com/feed/",
+        kind: "article",
+        description: "In-depth technology, science and policy news",
+    },
+    {
+        title: "The Verge",
+        url: "https://www.theverge.com/rss/index.xml",
+        kind: "article",
+        description: "Gadgets, platforms and digital culture",
+    },
+    {
+        title: "Wired",
+        url: "https://www.wired.com/feed/rss",
+        kind: "article",
+        description: "How technology changes business and culture",
+    },
+    {
+        title: "TechCrunch",
+        url: "https://techcrunch.com/feed/",
+        kind: "article",
+        description: "Startups, venture capital and the tech industry",
+    },
+    {
+        title: "Engadget",
+        url: "https://www.engadget.com/rss.xml",
+        kind: "article",
+        description: "Consumer electronics news and reviews",
+    },
+    {
+        title: "MIT Technology Review",
+        url: "https://www.technologyreview.com/feed/",
+        kind: "article",
+        description: "Reporting on AI, biotech and climate technology",
+    },
+    {
+        title: "The Register",
+        url: "https://www.theregister.com/headlines.rss",
+        kind: "article",
+        description: "Enterprise IT news and commentary",
+    },
+    {
+        title: "Hacker News",
+        url: "https://news.ycombinator.com/rss",
+        kind: "article",
+        description: "Links chosen by a community of technologists",
+    },
+    {
+        title: "Daring Fireball",
+        url: "https://daringfireball.net/feeds/articles",
+        kind: "article",
+        description: "John Gruber’s commentary on Apple and technology",
+    },
+    {
+        title: "404 Media",
+        url: "https://www.404media.co/rss/",
+        kind: "article",
+        description: "Journalist-owned reporting on the internet",
+    },
+    {
+        title: "Accidental Tech Podcast",
+        url: "https://atp.fm/rss",
+        kind: "podcast",
+        description: "Three developers discuss Apple and programming",
+    },
+    {
+        title: "The Vergecast",
+        url: "https://feeds.megaphone.fm/vergecast",
+        kind: "podcast",
+        description: "The Verge’s editors talk through tech news",
+    },
+    {
+        title: "This Week in Tech",
+        url: "https://feeds.twit.tv/twit.xml",
+        kind: "podcast",
+        description: "A weekly panel on technology news",
+    },
+    {
+        title: "Waveform",
+        url: "https://feeds.megaphone.fm/STU4418364045",
+        kind: "podcast",
+        description: "Gadget talk from Marques Brownlee and team",
+    },
+];
