@@ -17,6 +17,7 @@ const ES_MODULE_PACKAGES = [
     "domelementtype",
     "domutils",
     "dom-serializer",
+    "saxen",
     "p-limit",
     "yocto-queue",
 ];

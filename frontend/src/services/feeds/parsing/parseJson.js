@@ -1,0 +1,36 @@
+import { assertDepth, assertElementCount } from "../../xml/limits";
+
+const findStringEnd = (text, startIndex) => {
+    for (let index = text.indexOf('"', startIndex); index !== -1; index = text.indexOf('"', index + 1)) {
+        let backslashCount = 0;
+        while (text[index - backslashCount - 1] === "\\") backslashCount++;
+        if (backslashCount % 2 === 0) return index + 1;
+    }
+    return text.length;
+};
+
+/** `JSON.parse` has no limits of its own, and deep nesting exhausts the stack on Hermes. */
+const assertWithinLimits = (text) => {
+    const delimiterPattern = /["[\]{}]/g;
+    let depth = 0;
+    let containerCount = 0;
+    while (delimiterPattern.test(text)) {
+        const delimiter = text[delimiterPattern.lastIndex - 1];
+        if (delimiter === '"') delimiterPattern.lastIndex = findStringEnd(text, delimiterPattern.lastIndex);
+        else if (delimiter === "]" || delimiter === "}") depth--;
+        else {
+            assertDepth(++depth);
+            assertElementCount(++containerCount);
+        }
+    }
+};
+
+/** Returns the value in `text`, or null when it is not JSON. Unescaped line breaks and tabs in strings are accepted. */
+export const parseJson = (text) => {
+    assertWithinLimits(text);
+    try {
+        return JSON.parse(text.replace(/[\t\n\r]+/g, " "));
+    } catch {
+        return null;
+    }
+};

@@ -1,0 +1,73 @@
+import { getAttribute, getLocalName, groupChildren } from "../../xml/elements";
+import { parseXml } from "../../xml/parseXml";
+import { ATOM_ADAPTER } from "./atomAdapter";
+import { findValue, readDate, readPersonName, readPlainText, readUrl, readXmlBase } from "./fields";
+import { readBody } from "./readBody";
+import { groupItemFields, readItemMedia } from "./readItemMedia";
+import { selectBaseUrl } from "./resolveUrl";
+import { RSS_ADAPTER } from "./rssAdapter";
+
+const ADAPTER_BY_ROOT_NAME = {
+    rss: RSS_ADAPTER,
+    rdf: RSS_ADAPTER,
+    channel: RSS_ADAPTER,
+    feed: ATOM_ADAPTER,
+    entry: ATOM_ADAPTER,
+};
+
+const readItem = (element, adapter, feed) => {
+    const fields = groupItemFields(element);
+    const xmlBase = readXmlBase(element, feed.baseUrl) ?? feed.xmlBase;
+    const baseUrl = xmlBase ?? feed.baseUrl;
+    const link = adapter.findItemLink(element, fields, baseUrl);
+    const originalLink = findValue(fields, ["feedburner:origlink"], readUrl, baseUrl);
+    const body = readBody(fields, baseUrl);
+    return {
+        id: adapter.findItemGuid(element, fields),
+        title: findValue(fields, adapter.itemFields.title, readPlainText),
+        link,
+        originalLink,
+        author: findValue(fields, adapter.itemFields.author, readPersonName) ?? feed.defaultAuthor,
+        publishedAt: findValue(fields, adapter.itemFields.date, readDate),
+        excerptHtml: body.html,
+        baseUrl: body.baseUrl ?? xmlBase ?? originalLink ?? link ?? baseUrl,
+        ...readItemMedia(fields, link, baseUrl),
+    };
+};
+
+/** Returns the RSS or Atom feed in `text`, with each guid as `id`, or null. It pauses like `parseXml`. */
+export function* readXmlFeed(text, url) {
+    const root = yield* parseXml(text, Object.keys(ADAPTER_BY_ROOT_NAME));
+    const adapter = root && ADAPTER_BY_ROOT_NAME[getLocalName(root)];
+    if (!adapter) return null;
+    const channel = adapter.findChannel(root);
+    // An item that is still open at the end of a truncated download may lack its guid or enclosure.
+    const itemElements = adapter.findItems(root).filter((element) => element.isClosed);
+    const fields = groupChildren(channel ?? root);
+    const title = findValue(fields, adapter.feedFields.title, readPlainText);
+    const isEmptyFeed = channel?.isClosed && (channel !== root || title !== null || root.attributes.xmlns);
+    if (itemElements.length === 0 && !isEmptyFeed) return null;
+
+    const rootBase = readXmlBase(root, url);
+    const xmlBase = (channel === root ? null : readXmlBase(channel, rootBase ?? url)) ?? rootBase;
+    const siteUrl = adapter.findSiteUrl(fields, xmlBase ?? url);
+    const baseUrl = xmlBase ?? selectBaseUrl(url, siteUrl);
+    // Atom entries inherit the feed's author.
+    const defaultAuthor = findValue(fields, ["atom:author"], readPersonName);
+    const items = [];
+    for (const element of itemElements) {
+        items.push(readItem(element, adapter, { baseUrl, xmlBase, defaultAuthor }));
+        yield;
+    }
+    return {
+        title,
+        siteUrl,
+        iconUrl: findValue(fields, adapter.feedFields.icon, readUrl, baseUrl),
+        description: findValue(fields, adapter.feedFields.description, readPlainText),
+        author: findValue(fields, adapter.feedFields.author, readPersonName),
+        language:
+            findValue(fields, adapter.feedFields.language, readPlainText) ?? (getAttribute(root, "xml:lang") || null),
+        newFeedUrl: findValue(fields, ["itunes:new-feed-url"], readUrl, null),
+        items,
+    };
+}

@@ -1,0 +1,68 @@
+/** Canonical prefix by namespace URI. The patterns accept the spellings in use: either scheme, any case or version. */
+const CANONICAL_PREFIXES = [
+    ["atom", /w3\.org\/2005\/atom|purl\.org\/atom\/ns/i],
+    ["content", /purl\.org\/rss\/1\.0\/modules\/content/i],
+    ["dc", /purl\.org\/dc\/(elements|terms)|purl\.org\/metadata\/dublin_core/i],
+    ["enc", /purl\.oclc\.org\/net\/rss_2\.0\/enc/i],
+    ["feedburner", /rssnamespace\.org\/feedburner/i],
+    ["googleplay", /google\.com\/schemas\/play-podcasts/i],
+    ["itunes", /itunes\.com\/dtds?\/podcast|apple\.com\/itunes/i],
+    ["media", /yahoo\.com\/(searchmonkey\/)?m(edia)?rss|rssboard\.org\/media-rss/i],
+    ["podcast", /podcastindex\.org\/namespace|podcastindex-org\/podcast-namespace/i],
+    ["psc", /podlove\.org\/simple-chapters/i],
+    ["rdf", /w3\.org\/1999\/02\/22-rdf-syntax-ns/i],
+    ["webfeeds", /webfeeds\.org\/rss/i],
+    ["xhtml", /w3\.org\/1999\/xhtml/i],
+    ["yandex", /news\.yandex\.ru/i],
+    ["", /purl\.org\/rss\/1\.0\/?$|netscape\.com\/rdf\/simple|userland\.com\/rss|harvard\.edu\/(tech\/)?rss/i],
+];
+
+/** These elements fix the default namespace of their content, since feeds often omit it or declare a wrong one. */
+const DEFAULT_PREFIX_BY_CONTAINER = new Map([
+    ["rss", ""],
+    ["rdf", ""],
+    ["channel", ""],
+    ["opml", ""],
+    ["feed", "atom"],
+    ["entry", "atom"],
+]);
+
+/** The prefix of every element in an unknown namespace, so that it cannot be mistaken for a known element. */
+export const UNKNOWN_PREFIX = "unknown";
+
+const getCanonicalPrefix = (uri) => CANONICAL_PREFIXES.find(([, pattern]) => pattern.test(uri))?.[0] ?? UNKNOWN_PREFIX;
+
+/** `prefixes` maps declared to canonical prefixes; the key "" is the default namespace. `names` is a cache. */
+export const createNamespaceScope = (parent = null, prefixes = new Map()) => ({ parent, prefixes, names: new Map() });
+
+/** Returns the scope inside an element. `declarations` holds its [attribute name, URI] pairs. */
+export const extendNamespaceScope = (scope, tagName, declarations) => {
+    const prefixes = new Map();
+    for (const [attributeName, uri] of declarations) {
+        if (uri.trim()) prefixes.set(attributeName.slice("xmlns:".length), getCanonicalPrefix(uri.trim()));
+    }
+    const containerPrefix = DEFAULT_PREFIX_BY_CONTAINER.get(tagName.toLowerCase());
+    if (containerPrefix !== undefined) prefixes.set("", containerPrefix);
+    return prefixes.size > 0 ? createNamespaceScope(scope, prefixes) : scope;
+};
+
+/** An undeclared prefix stands for itself, because feeds use conventional prefixes without declaring them. */
+const findCanonicalPrefix = (scope, prefix) => {
+    for (let current = scope; current; current = current.parent) {
+        if (current.prefixes.has(prefix)) return current.prefixes.get(prefix);
+    }
+    return prefix;
+};
+
+/** Returns `tagName` in lower case with its canonical prefix, such as "itunes:duration" for "iT:Duration". */
+export const resolveElementName = (scope, tagName) => {
+    const cachedName = scope.names.get(tagName);
+    if (cachedName !== undefined) return cachedName;
+    const lowerCaseName = tagName.toLowerCase();
+    const colonIndex = lowerCaseName.indexOf(":");
+    const prefix = findCanonicalPrefix(scope, lowerCaseName.slice(0, Math.max(colonIndex, 0)));
+    const localName = lowerCaseName.slice(colonIndex + 1);
+    const name = prefix ? `${prefix}:${localName}` : localName;
+    scope.names.set(tagName, name);
+    return name;
+};

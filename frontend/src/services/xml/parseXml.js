@@ -1,0 +1,67 @@
+import { createStrictTokenizer } from "./createStrictTokenizer";
+import { createTolerantTokenizer, escapeStrayBrackets } from "./createTolerantTokenizer";
+import { createTreeBuilder } from "./createTreeBuilder";
+
+const CHUNK_LENGTH = 32 * 1024;
+// The strict tokenizer rescans an unfinished section with each chunk, so a chunk never ends inside one.
+const SECTION_DELIMITERS = [
+    ["<![CDATA[", "]]>"],
+    ["<!--", "-->"],
+    ["<?", "?>"],
+];
+
+const findIndexOrEnd = (xml, text, fromIndex) => {
+    const index = xml.indexOf(text, fromIndex);
+    return index === -1 ? xml.length : index;
+};
+
+/** Returns the index of a "<" at least `CHUNK_LENGTH` after `startIndex`, or the end of `xml`. */
+const findChunkEnd = (xml, startIndex) => {
+    let endIndex = findIndexOrEnd(xml, "<", startIndex + CHUNK_LENGTH);
+    const chunk = xml.slice(startIndex, endIndex);
+    for (const [opening, closing] of SECTION_DELIMITERS) {
+        const openingIndex = chunk.lastIndexOf(opening);
+        if (openingIndex === -1) continue;
+        endIndex = Math.max(endIndex, findIndexOrEnd(xml, closing, startIndex + openingIndex));
+    }
+    return findIndexOrEnd(xml, "<", endIndex);
+};
+
+function* buildTree(xml, createTokenizer) {
+    const builder = createTreeBuilder();
+    const tokenizer = createTokenizer(builder, xml);
+    let startIndex = 0;
+    while (startIndex < xml.length && !tokenizer.hasFailed() && !builder.getRoot()?.isClosed) {
+        const endIndex = findChunkEnd(xml, startIndex);
+        tokenizer.write(xml.slice(startIndex, endIndex));
+        startIndex = endIndex;
+        yield;
+    }
+    if (!tokenizer.hasFailed()) tokenizer.end();
+    return tokenizer.hasFailed() ? null : builder.getRoot();
+}
+
+/** Returns the index of the first start tag whose local name is in `rootNames`, or -1 when an HTML page begins first. */
+const findRootIndex = (text, rootNames) => {
+    const pattern = new RegExp(`<!--[^]*?(?:-->|$)|<(html|(?:[\\w.-]+:)?(?:${rootNames.join("|")}))[\\s/>]`, "gi");
+    for (const match of text.matchAll(pattern)) {
+        if (match[1]) return match[1].toLowerCase() === "html" ? -1 : match.index;
+    }
+    return -1;
+};
+
+/**
+ * Parses the first element of `text` that has one of `rootNames`, and returns it, or null when there is none. What
+ * precedes the root is skipped, including the DTD, so no declared entity is expanded.
+ *
+ * This generator pauses after each chunk; the caller decides whether to yield to the event loop.
+ */
+export function* parseXml(text, rootNames) {
+    const rootIndex = findRootIndex(text, rootNames);
+    if (rootIndex === -1) return null;
+    const xml = text.slice(rootIndex);
+    return (
+        (yield* buildTree(xml, createStrictTokenizer)) ??
+        (yield* buildTree(escapeStrayBrackets(xml), createTolerantTokenizer))
+    );
+}
