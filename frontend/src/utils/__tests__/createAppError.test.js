@@ -1,5 +1,8 @@
 import { createAppError } from "../createAppError";
 
 test("an app error carries its code and details", () => {
-    expect(createAppError("too-large", "Too large", { limitBytes: 5 })).toMatchObject({ code: "too-large", limitBytes: 5 });
+    expect(createAppError("too-large", "Too large", { limitBytes: 5 })).toMatchObject({
+        code: "too-large",
+        limitBytes: 5,
+    });
 });

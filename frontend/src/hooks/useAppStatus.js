@@ -1,0 +1,4 @@
+import { useAppStore } from "./AppContext";
+
+/** Selects from `{ phase, startupError, areItemsLoaded, isOnline, isMetered, writeError, corruptValueCount }`. */
+export const useAppStatus = (selector) => useAppStore("status", selector);

@@ -1,0 +1,3 @@
+import { useAppStore } from "./AppContext";
+
+export const useSetting = (name) => useAppStore("settings", (settings) => settings[name]);

@@ -1,0 +1,90 @@
+import { bytesToHex } from "@noble/hashes/utils.js";
+
+import { createKeyedLimit } from "../../utils/createKeyedLimit";
+import { createArticleFiles } from "../storage/createArticleFiles";
+import { createDatabase } from "../storage/createDatabase";
+
+const ITEM_KEY_BYTE_COUNT = 8;
+
+/** Creates the user's stored data: the tables and article files that every other service reads and edits. */
+export const createLibrary = (adapters) => {
+    const database = createDatabase(adapters);
+    const startupTables = [];
+    const deferredTables = [];
+    const retentionRules = [];
+
+    /** Defines a table. One with `isDeferred` loads with the items, after the first screen has rendered. */
+    const defineTable = ({ isDeferred = false, ...definition }) => {
+        const table = database.defineTable(definition);
+        (isDeferred ? deferredTables : startupTables).push(table);
+        return table;
+    };
+
+    // A table is defined, and so written, before the tables that refer to it.
+    const settings = defineTable({ name: "settings", keyField: "name" });
+    const categories = defineTable({ name: "categories", keyField: "id" });
+    const filters = defineTable({ name: "filters", keyField: "id" });
+    const feeds = defineTable({ name: "feeds", keyField: "id" });
+    const getFeedId = (record) => record.feedId;
+    const droppedIds = defineTable({
+        name: "droppedIds",
+        keyField: "feedId",
+        getPartitionId: getFeedId,
+        isDeferred: true,
+    });
+    const items = defineTable({ name: "items", keyField: "key", getPartitionId: getFeedId, isDeferred: true });
+    const queue = defineTable({ name: "queue", keyField: "itemKey" });
+    const articleFiles = createArticleFiles({ fileStorage: adapters.fileStorage, items });
+
+    const flush = async () => {
+        const fileOperations = articleFiles.takePendingOperations();
+        await database.flush();
+        for (const runOperation of fileOperations) await runOperation();
+    };
+
+    const loadTables = async (tables) => {
+        for (const table of tables) await database.loadTable(table);
+    };
+
+    const open = async () => {
+        await database.open();
+        await loadTables(startupTables);
+    };
+
+    /** True for an episode that is queued, partly played, or held by a retention rule (playing, downloaded). */
+    const isInUse = (item) =>
+        item.playPositionSec > 0 || queue.get(item.key) !== undefined || retentionRules.some((rule) => rule(item));
+
+    let markItemsReady;
+    const itemsReadyPromise = new Promise((resolve) => {
+        markItemsReady = resolve;
+    });
+
+    return {
+        settings,
+        categories,
+        filters,
+        feeds,
+        droppedIds,
+        items,
+        queue,
+        articleFiles,
+        statusStore: database.statusStore,
+        defineTable,
+        open,
+        loadDeferredTables: () => loadTables(deferredTables),
+        markItemsReady,
+        /** Resolves once the deferred tables and their indexes are loaded. Await it before reading or editing items. */
+        waitForItems: () => itemsReadyPromise,
+        flush,
+        retryWrites: flush,
+        dismissCorruptValues: () => database.statusStore.setState({ corruptValueCount: 0 }),
+        hasQuarantinedValues: database.hasQuarantinedValues,
+        /** `(feedId, task)`: serializes the tasks that add, delete or rewrite the content of one feed's items. */
+        withFeedLock: createKeyedLimit(1),
+        createItemKey: () => bytesToHex(adapters.random.getRandomBytes(ITEM_KEY_BYTE_COUNT)),
+        getSubscribedFeeds: () => feeds.getAll().filter((feed) => feed.isSubscribed),
+        addRetentionRule: (rule) => retentionRules.push(rule),
+        isInUse,
+    };
+};

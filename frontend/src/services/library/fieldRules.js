@@ -1,0 +1,21 @@
+import { createAppError } from "../../utils/createAppError";
+
+const createTextRule = (maxLength, emptyMessage) => (text) => {
+    const length = [...text.trim()].length;
+    if (length === 0) return emptyMessage;
+    return length <= maxLength || `Use ${maxLength} characters or fewer.`;
+};
+
+/** Each rule returns true or the message to show, as the `validate` option of react-hook-form expects. */
+export const FIELD_RULES = {
+    categoryName: createTextRule(40, "Enter a name."),
+    feedTitle: createTextRule(200, "Enter a title."),
+    filterTerm: createTextRule(60, "Enter a word or phrase."),
+};
+
+/** Returns `text` trimmed. Throws "invalid-field" when it breaks the rule for `fieldName`. */
+export const parseField = (fieldName, text) => {
+    const result = FIELD_RULES[fieldName](text);
+    if (result === true) return text.trim();
+    throw createAppError("invalid-field", `${fieldName} ${JSON.stringify(text)} is invalid`, { fieldMessage: result });
+};

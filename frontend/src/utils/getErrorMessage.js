@@ -1,0 +1,33 @@
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+/** The text that users see for each error `code`. A function receives the error and its details. */
+const MESSAGES = {
+    offline: "You're offline. Connect and try again.",
+    unreachable: "The site didn't answer. Check the address and your connection.",
+    timeout: "The request timed out.",
+    "not-found": "The address was not found on the site.",
+    blocked: "The request was blocked by the site.",
+    "password-required": "This feed needs a password.",
+    "rate-limited": "The site asked Dogear to slow down. Try again later.",
+    "http-error": ({ status }) => `The site answered with an error (${status}).`,
+    "too-many-redirects": "The address redirects more than 10 times.",
+    "unsupported-scheme": "Only http and https addresses can be opened.",
+    "too-large": ({ limitBytes }) => `It's larger than the ${Math.round(limitBytes / BYTES_PER_MEGABYTE)} MB limit.`,
+    "too-deep": "It's nested more than 512 levels deep.",
+    "invalid-url": "That doesn't look like a web address.",
+    "not-a-feed": "No RSS, Atom or JSON feed was found at this address.",
+    "not-opml": "This file isn't an OPML feed list.",
+    "already-subscribed": ({ feedTitle }) => `You already subscribe to ${feedTitle}.`,
+    "duplicate-category": "You already have a category with this name.",
+    "duplicate-filter": "You already have this filter.",
+    "invalid-field": ({ fieldMessage }) => fieldMessage,
+    "no-article": "No article was found on the page.",
+    "write-failed": "Couldn't save to this device. Free up some space and try again.",
+    "read-failed": "Couldn't read your library. Nothing was changed.",
+    "newer-schema": "Your library was saved by a newer version of Dogear. Update the app to open it.",
+};
+
+export const getErrorMessage = (error) => {
+    const message = MESSAGES[error?.code] ?? "Something went wrong. Try again.";
+    return typeof message === "function" ? message(error) : message;
+};
