@@ -1,5 +1,15 @@
+import "../global.css";
 import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { AppProvider } from "./components/shell/AppProvider";
 
 const routeContext = require.context("../app");
 
-export const App = () => <ExpoRoot context={routeContext} />;
+// StartupGate hides the splash screen.
+preventAutoHideAsync();
+
+export const App = ({ adapters, services }) => (
+    <AppProvider adapters={adapters} services={services}>
+        <ExpoRoot context={routeContext} />
+    </AppProvider>
+);

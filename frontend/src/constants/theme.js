@@ -7,6 +7,7 @@ export const PALETTES = {
         panel: "#232323",
         raised: "#3A3A3A",
         border: "#333333",
+        track: "#4D4D4D",
         text: "#FFFFFF",
         textSecondary: "#CCCCCC",
         textMuted: "#909090",
@@ -27,6 +28,7 @@ export const PALETTES = {
         panel: "#ECEAE6",
         raised: "#FFFFFF",
         border: "#DEDBD6",
+        track: "#C9C6C0",
         text: "#1D1D1F",
         textSecondary: "#48484C",
         textMuted: "#68686D",
@@ -121,7 +123,11 @@ export const TEXT_VARIANTS = {
     caption: { fontSize: 12, lineHeight: 16, letterSpacing: 0, weight: "regular", maxScale: 2 },
 };
 
-const SOFT_TINT_RATIOS = { light: 0.12, dark: 0.16 };
+// Bright fills, which take black text, are mixed in more weakly so that muted text stays legible on the result.
+const getSoftTintRatio = (scheme, { onFill }) => {
+    if (scheme === "light") return 0.12;
+    return onFill === black ? 0.1 : 0.18;
+};
 
 const mixColors = (baseColor, tintColor, tintRatio) => {
     const channels = [1, 3, 5].map((offset) => {
@@ -135,7 +141,7 @@ const mixColors = (baseColor, tintColor, tintRatio) => {
 /** Returns the `{ fill, onFill, text, soft }` colors of an accent; `soft` is a tinted card background. */
 export const getTint = (scheme, accentId) => {
     const variant = ACCENTS[accentId][scheme];
-    return { ...variant, soft: mixColors(PALETTES[scheme].card, variant.fill, SOFT_TINT_RATIOS[scheme]) };
+    return { ...variant, soft: mixColors(PALETTES[scheme].card, variant.fill, getSoftTintRatio(scheme, variant)) };
 };
 
 /** Returns every color token for `scheme` ("light" or "dark") and `accentId`. */

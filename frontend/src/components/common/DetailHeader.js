@@ -1,0 +1,28 @@
+import { View } from "react-native";
+import { useGoBack } from "../../hooks/useGoBack";
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+
+/** The header of a stack screen. `actions` are IconButtons. */
+export const DetailHeader = ({ title, subtitle, actions, backIcon = "chevron-back", backLabel = "Back", onBack }) => {
+    const goBack = useGoBack();
+
+    return (
+        <View className="min-h-14 flex-row items-center px-1.5 py-1">
+            <IconButton icon={backIcon} iconSize={26} label={backLabel} onPress={onBack ?? goBack} />
+            <View className="flex-1 px-1">
+                {Boolean(title) && (
+                    <AppText role="heading" variant={subtitle ? "body" : "heading"} weight="semibold" numberOfLines={1}>
+                        {title}
+                    </AppText>
+                )}
+                {Boolean(subtitle) && (
+                    <AppText variant="caption" color="textMuted" numberOfLines={1}>
+                        {subtitle}
+                    </AppText>
+                )}
+            </View>
+            {actions}
+        </View>
+    );
+};

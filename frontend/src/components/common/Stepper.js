@@ -1,0 +1,41 @@
+import { View } from "react-native";
+import { snapToStep } from "../../utils/snapToStep";
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+
+/** Its buttons are named "Decrease <label>" and "Increase <label>". */
+export const Stepper = ({
+    label,
+    value,
+    min,
+    max,
+    step = 1,
+    formatValue = String,
+    textVariant = "heading",
+    onChange,
+    className = "",
+}) => {
+    const changeBy = (delta) => onChange(snapToStep(value + delta, { min, max, step }));
+
+    return (
+        <View className={`flex-row items-center justify-between gap-2 ${className}`}>
+            <IconButton
+                icon="remove"
+                variant="filled"
+                label={`Decrease ${label}`}
+                isDisabled={value <= min}
+                onPress={() => changeBy(-step)}
+            />
+            <AppText aria-live="polite" variant={textVariant} isTabular className="min-w-12 text-center">
+                {formatValue(value)}
+            </AppText>
+            <IconButton
+                icon="add"
+                variant="filled"
+                label={`Increase ${label}`}
+                isDisabled={value >= max}
+                onPress={() => changeBy(step)}
+            />
+        </View>
+    );
+};
