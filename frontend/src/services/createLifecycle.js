@@ -33,11 +33,12 @@ export const createLifecycle = ({ adapters: { appState }, library, libraryLoader
 
     const startServices = async () => {
         try {
-            await Promise.all([library.open(), connectivity.start()]);
+            await Promise.all([library.open(), connectivity.updateState()]);
             store.setState({ phase: "ready" });
             await libraryLoader.loadItems();
         } catch (cause) {
             const startupError = cause.isAppError ? cause : createAppError("read-failed", cause.message, { cause });
+            startPromise = null;
             return store.setState({ phase: "failed", startupError });
         }
         store.setState({ areItemsLoaded: true });
@@ -49,7 +50,7 @@ export const createLifecycle = ({ adapters: { appState }, library, libraryLoader
         runScheduledWork();
     };
 
-    /** Resolves when start-up has finished or failed; `store` tells which. Later calls join the first. */
+    /** Resolves when start-up has finished or failed; `store` tells which. A call after a failure tries again. */
     const start = () => (startPromise ??= startServices());
 
     const runBackgroundTask = async () => {

@@ -1,6 +1,8 @@
 import { DEFAULT_SETTINGS } from "../constants/settings";
 import { createDerivedStore, createRevisionStore, filterChanges } from "./createDerivedStore";
 import { createFeedStore } from "./createFeedStore";
+import { createToastStore } from "./toastStore";
+import { createToastStore } from "./toastStore";
 
 const createFieldChangeTest =
     (fieldNames) =>
@@ -32,7 +34,9 @@ export const createStores = (services) => {
             filterChanges(library.items, createFieldChangeTest(["key", "filterIds", "savedAt"])),
             filterChanges(library.feeds, createFieldChangeTest(["isSubscribed", "muted", "categoryId"])),
         ]),
+        toast: createToastStore(),
         refreshProgress: services.refresh.progressStore,
         filterProgress: services.filters.progressStore,
+        toast: createToastStore(),
     };
 };

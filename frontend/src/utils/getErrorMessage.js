@@ -12,7 +12,10 @@ const MESSAGES = {
     "http-error": ({ status }) => `The site answered with an error (${status}).`,
     "too-many-redirects": "The address redirects more than 10 times.",
     "unsupported-scheme": "Only http and https addresses can be opened.",
-    "too-large": ({ limitBytes }) => `It's larger than the ${Math.round(limitBytes / BYTES_PER_MEGABYTE)} MB limit.`,
+    "too-large": ({ maxBytes, maxElementCount }) =>
+        maxBytes
+            ? `It's larger than the ${Math.round(maxBytes / BYTES_PER_MEGABYTE)} MB limit.`
+            : `It has more than the limit of ${maxElementCount} elements.`,
     "too-deep": "It's nested more than 512 levels deep.",
     "invalid-url": "That doesn't look like a web address.",
     "not-a-feed": "No RSS, Atom or JSON feed was found at this address.",

@@ -5,10 +5,9 @@ import { compareNewestFirst, isCountedAsUnread, isEpisode } from "../library/rec
 import { normalizeText } from "../search/matchText";
 import { serializeArticle } from "../storage/createArticleFiles";
 import { escapeHtml } from "./escapeHtml";
-import { extractArticle } from "./extractArticle";
+import { extractArticle, MAX_PAGE_BYTES } from "./extractArticle";
 import { summarizeHtml } from "./summarizeHtml";
 
-export const MAX_PAGE_BYTES = 10 * 1024 * 1024;
 const MIN_COMPLETE_TEXT_LENGTH = 500;
 const MAX_ATTEMPT_COUNT = 2;
 const MAX_METERED_PREFETCH_COUNT = 50;

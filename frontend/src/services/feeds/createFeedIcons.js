@@ -1,5 +1,5 @@
 import { cleanImageUrl } from "../content/cleanUrl";
-import { MAX_PAGE_BYTES } from "../content/createFullText";
+import { MAX_PAGE_BYTES } from "../content/extractArticle";
 import { discoverFeeds } from "./discoverFeeds";
 
 /** Finds icons for feeds that declare none, on each feed's own site. */

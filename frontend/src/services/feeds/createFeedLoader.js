@@ -2,9 +2,7 @@ import { createAppError } from "../../utils/createAppError";
 import { bindLogin } from "./createCredentials";
 import { discoverFeeds } from "./discoverFeeds";
 import { parseFeedAddress } from "./feedUrl";
-import { parseFeed } from "./parseFeed";
-
-const MAX_FEED_BYTES = 50 * 1024 * 1024;
+import { MAX_FEED_BYTES, parseFeed } from "./parseFeed";
 
 const parseDownload = async (response, credentials) => ({
     url: response.permanentUrl,

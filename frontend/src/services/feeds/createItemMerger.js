@@ -19,6 +19,16 @@ const truncateText = (text, maxLength) =>
 const getPublishedAt = (parsedItem, firstSeenAt) =>
     parsedItem.publishedAt ? Math.min(new Date(parsedItem.publishedAt).getTime(), firstSeenAt) : firstSeenAt;
 
+/** Keeps the first item of each id, with its audio as the only enclosure and the publisher's own link. */
+const selectStorableItems = (parsedItems) => {
+    const itemsById = new Map();
+    for (const item of parsedItems) {
+        if (itemsById.has(item.id)) continue;
+        itemsById.set(item.id, { ...item, link: item.originalLink ?? item.link, enclosureUrl: item.audioUrl });
+    }
+    return [...itemsById.values()];
+};
+
 const getContentFields = (parsedItem) => {
     const { text, imageUrl } = summarizeHtml(parsedItem.excerptHtml ?? "", parsedItem.baseUrl);
     const fields = {
@@ -101,7 +111,7 @@ export const createItemMerger = ({ adapters: { clock }, library, keepLimit, filt
     const mergeItems = async (feed, parsedItems) => {
         const yieldIfDue = createYielder();
         const getFilterIds = filters.createItemMatcher();
-        const { entries, dropped } = await planMerge(feed, parsedItems, yieldIfDue);
+        const { entries, dropped } = await planMerge(feed, selectStorableItems(parsedItems), yieldIfDue);
         const newTexts = {};
         const edits = [];
         for (const entry of entries) {

@@ -8,10 +8,7 @@ export const createConnectivity = ({ adapters: { network } }) => {
     /** Reads the network state again. Change events do not arrive while the app is suspended. */
     const updateState = async () => store.setState(await network.getState());
 
-    const start = () => {
-        network.subscribe((state) => store.setState(state));
-        return updateState();
-    };
+    network.subscribe((state) => store.setState(state));
 
     const isOnline = () => store.getState().isOnline;
 
@@ -24,5 +21,5 @@ export const createConnectivity = ({ adapters: { network } }) => {
 
     const isMetered = () => store.getState().isMetered;
 
-    return { store, start, updateState, isOnline, isMetered, assertOnline, subscribeToReconnect };
+    return { store, updateState, isOnline, isMetered, assertOnline, subscribeToReconnect };
 };

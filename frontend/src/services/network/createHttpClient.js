@@ -30,8 +30,7 @@ export const getAuthorizationHeaders = (credentials, url) => {
 };
 
 const readBody = async (response, maxBytes, onProgress) => {
-    const createSizeError = () =>
-        createAppError("too-large", `Response body exceeds ${maxBytes} bytes`, { limitBytes: maxBytes });
+    const createSizeError = () => createAppError("too-large", `Response body exceeds ${maxBytes} bytes`, { maxBytes });
     if (Number(response.headers.get("content-length")) > maxBytes) throw createSizeError();
     const reader = response.body?.getReader();
     const chunks = [];

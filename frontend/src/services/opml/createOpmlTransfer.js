@@ -1,8 +1,6 @@
 import { compareFeeds } from "../library/groupFeeds";
-import { parseOpml } from "./parseOpml";
+import { MAX_OPML_BYTES, parseOpml } from "./parseOpml";
 import { serializeOpml } from "./serializeOpml";
-
-const MAX_OPML_BYTES = 5 * 1024 * 1024;
 
 export const createOpmlTransfer = ({ adapters: { documentPicker, sharing }, library, subscriptions }) => {
     /** Asks for a file and imports it. Resolves to the counts of `importFeeds`, or to null when the user cancels. */

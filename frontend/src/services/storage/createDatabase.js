@@ -54,9 +54,10 @@ export const createDatabase = (adapters) => {
         statusStore.setState(({ corruptValueCount }) => ({ corruptValueCount: corruptValueCount + 1 }));
     };
 
-    /** Reads `table` from storage. Call it once, after `open` and before the first edit of that table. */
+    /** Reads `table` from storage. Call it after `open` and before the first edit of that table. */
     const loadTable = async (table) => {
         const yieldIfDue = createYielder();
+        table.reset();
         const chunks = storedChunks.filter(({ tableName }) => tableName === table.name);
         chunks.sort((first, second) => first.index - second.index);
         for (let start = 0; start < chunks.length; start += READ_BATCH_SIZE) {

@@ -67,6 +67,9 @@ export const createTable = ({ name, keyField, getPartitionId = () => "all" }) =>
         emitChange({ key, previous, next: undefined, origin });
     };
 
+    /** Empties the table in memory, so that a failed load can start again. */
+    const reset = () => [recordsByKey, chunksByPartitionId, dirtyChunks].forEach((collection) => collection.clear());
+
     /** Adds a stored chunk. The chunks of a partition must arrive in ascending `index` order. */
     const loadChunk = (partitionId, index, records) => {
         for (const record of records) {
@@ -109,6 +112,7 @@ export const createTable = ({ name, keyField, getPartitionId = () => "all" }) =>
             listeners.add(listener);
             return () => listeners.delete(listener);
         },
+        reset,
         loadChunk,
         takeWrites,
     };
