@@ -2,7 +2,6 @@ import { DEFAULT_SETTINGS } from "../constants/settings";
 import { createDerivedStore, createRevisionStore, filterChanges } from "./createDerivedStore";
 import { createFeedStore } from "./createFeedStore";
 import { createToastStore } from "./toastStore";
-import { createToastStore } from "./toastStore";
 
 const createFieldChangeTest =
     (fieldNames) =>
@@ -37,6 +36,5 @@ export const createStores = (services) => {
         toast: createToastStore(),
         refreshProgress: services.refresh.progressStore,
         filterProgress: services.filters.progressStore,
-        toast: createToastStore(),
     };
 };
