@@ -7,6 +7,7 @@ import { normalizeText } from "../xml/normalizeText";
 import { parseXml } from "../xml/parseXml";
 import { runSteps } from "../xml/runSteps";
 import { decodeExactText, EXACT_TEXT_ATTRIBUTE } from "./exactText";
+import { repairOutlines } from "./repairOutlines";
 
 export const MAX_OPML_BYTES = 5 * 1024 * 1024;
 const MAX_CATEGORY_LENGTH = 40;
@@ -59,7 +60,7 @@ function* collectFeeds(parent, parentCategory, feedByUrl) {
 
 function* readOpml(bytes) {
     assertFileSize(bytes.length, MAX_OPML_BYTES);
-    const root = yield* parseXml(decodeDocument(bytes), ["opml"]);
+    const root = yield* parseXml(decodeDocument(bytes), ["opml"], repairOutlines);
     if (!root) throw createAppError("not-opml", "The document has no <opml> element");
     const feedByUrl = new Map();
     yield* collectFeeds(root, "", feedByUrl);

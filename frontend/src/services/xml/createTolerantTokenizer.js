@@ -33,7 +33,8 @@ const createTagBalancer = (builder) => {
         do {
             closedName = openNames.pop();
             openCountByName.set(closedName, openCountByName.get(closedName) - 1);
-            builder.closeElement();
+            if (closedName === name) builder.closeElement();
+            else builder.closeElementWithoutEndTag();
         } while (closedName !== name);
     };
 

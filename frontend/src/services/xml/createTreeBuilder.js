@@ -66,9 +66,15 @@ export const createTreeBuilder = () => {
         scope = ancestorScopes.pop();
     };
 
+    const closeElementWithoutEndTag = () => {
+        current.isEndTagMissing = true;
+        closeElement();
+    };
+
     return {
         openElement,
         closeElement,
+        closeElementWithoutEndTag,
         addText: (text) => appendChild(current, text),
         addCdata: (cdata) => appendChild(current, { cdata }),
         getRoot: () => root,

@@ -1,5 +1,7 @@
 import { decodeHTMLStrict } from "entities/decode";
 
+import { escapeHtmlText } from "../content/escapeHtml";
+
 export const VOID_HTML_ELEMENTS = new Set(["area", "br", "col", "embed", "hr", "img", "input", "meta", "param", "wbr"]);
 
 const normalizeLineEndings = (text) => (text.includes("\r") ? text.replace(/\r\n?/g, "\n") : text);
@@ -11,6 +13,15 @@ export const getLocalName = ({ name }) => name.slice(name.indexOf(":") + 1);
 export const findChildren = (element, name) => element.children.filter((child) => child.name === name);
 
 export const findChild = (element, name) => element?.children.find((child) => child.name === name);
+
+/** Appends to `matches` the outermost descendants of `element` that have `name`, in document order. */
+export const findDescendants = (element, name, matches = []) => {
+    for (const child of element.children) {
+        if (child.name === name) matches.push(child);
+        else if (isElement(child)) findDescendants(child, name, matches);
+    }
+    return matches;
+};
 
 export const hasChildElements = (element) => element.children.some(isElement);
 
@@ -51,17 +62,23 @@ export const getContentLength = (element) =>
         0,
     );
 
-const serializeNode = (node) => {
-    if (!isElement(node)) return node.cdata ?? node;
-    const name = getLocalName(node);
-    const attributes = Object.entries(node.attributes)
+const serializeContent = ({ name, children }) =>
+    children
+        .map((child) => {
+            if (isElement(child)) return serializeElement(child);
+            // CDATA holds text in XHTML, and markup everywhere else.
+            return child.cdata && name.startsWith("xhtml:") ? escapeHtmlText(child.cdata) : (child.cdata ?? child);
+        })
+        .join("");
+
+const serializeElement = (element) => {
+    const name = getLocalName(element);
+    const attributes = Object.entries(element.attributes)
         .map(([attributeName, value]) => ` ${attributeName}="${value.replaceAll('"', "&quot;")}"`)
         .join("");
-    const content = node.children.map(serializeNode).join("");
-    return VOID_HTML_ELEMENTS.has(name)
-        ? `<${name}${attributes}>${content}`
-        : `<${name}${attributes}>${content}</${name}>`;
+    const endTag = element.isEndTagMissing || VOID_HTML_ELEMENTS.has(name) ? "" : `</${name}>`;
+    return `<${name}${attributes}>${serializeContent(element)}${endTag}`;
 };
 
 /** Returns the content of `element` as HTML, for inline XHTML and for HTML that the publisher did not escape. */
-export const getInnerHtml = (element) => normalizeLineEndings(element.children.map(serializeNode).join("").trim());
+export const getInnerHtml = (element) => normalizeLineEndings(serializeContent(element).trim());

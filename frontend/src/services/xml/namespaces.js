@@ -6,7 +6,7 @@ const CANONICAL_PREFIXES = [
     ["enc", /purl\.oclc\.org\/net\/rss_2\.0\/enc/i],
     ["feedburner", /rssnamespace\.org\/feedburner/i],
     ["googleplay", /google\.com\/schemas\/play-podcasts/i],
-    ["itunes", /itunes\.com\/dtds?\/podcast|apple\.com\/itunes/i],
+    ["itunes", /itunes/i],
     ["media", /yahoo\.com\/(searchmonkey\/)?m(edia)?rss|rssboard\.org\/media-rss/i],
     ["podcast", /podcastindex\.org\/namespace|podcastindex-org\/podcast-namespace/i],
     ["psc", /podlove\.org\/simple-chapters/i],
@@ -28,7 +28,7 @@ const DEFAULT_PREFIX_BY_CONTAINER = new Map([
 ]);
 
 /** The prefix of every element in an unknown namespace, so that it cannot be mistaken for a known element. */
-export const UNKNOWN_PREFIX = "unknown";
+const UNKNOWN_PREFIX = "unknown";
 
 const getCanonicalPrefix = (uri) => CANONICAL_PREFIXES.find(([, pattern]) => pattern.test(uri))?.[0] ?? UNKNOWN_PREFIX;
 
@@ -41,7 +41,7 @@ export const extendNamespaceScope = (scope, tagName, declarations) => {
     for (const [attributeName, uri] of declarations) {
         if (uri.trim()) prefixes.set(attributeName.slice("xmlns:".length), getCanonicalPrefix(uri.trim()));
     }
-    const containerPrefix = DEFAULT_PREFIX_BY_CONTAINER.get(tagName.toLowerCase());
+    const containerPrefix = DEFAULT_PREFIX_BY_CONTAINER.get(tagName.toLowerCase().split(":").pop());
     if (containerPrefix !== undefined) prefixes.set("", containerPrefix);
     return prefixes.size > 0 ? createNamespaceScope(scope, prefixes) : scope;
 };

@@ -41,27 +41,31 @@ function* buildTree(xml, createTokenizer) {
     return tokenizer.hasFailed() ? null : builder.getRoot();
 }
 
-/** Returns the index of the first start tag whose local name is in `rootNames`, or -1 when an HTML page begins first. */
+// A feed can be wrapped in an HTML page, but a page that only quotes one is not a feed.
+const QUOTED_MARKUP_SOURCE = "<!--[^]*?(?:-->|$)|<(script|textarea|pre|xmp)[\\s>][^]*?(?:</\\1|$)";
+
+/** Returns the index of the first start tag whose local name is in `rootNames`, or -1. */
 const findRootIndex = (text, rootNames) => {
-    const pattern = new RegExp(`<!--[^]*?(?:-->|$)|<(html|(?:[\\w.-]+:)?(?:${rootNames.join("|")}))[\\s/>]`, "gi");
+    const pattern = new RegExp(`${QUOTED_MARKUP_SOURCE}|<(?:[\\w.-]+:)?(${rootNames.join("|")})[\\s/>]`, "gi");
     for (const match of text.matchAll(pattern)) {
-        if (match[1]) return match[1].toLowerCase() === "html" ? -1 : match.index;
+        if (match[2]) return match.index;
     }
     return -1;
 };
 
 /**
  * Parses the first element of `text` that has one of `rootNames`, and returns it, or null when there is none. What
- * precedes the root is skipped, including the DTD, so no declared entity is expanded.
+ * precedes the root is skipped, including the DTD, so no declared entity is expanded. `repairXml` can correct the
+ * faults of one format; it runs only on a document that is not well-formed.
  *
  * This generator pauses after each chunk; the caller decides whether to yield to the event loop.
  */
-export function* parseXml(text, rootNames) {
+export function* parseXml(text, rootNames, repairXml = (xml) => xml) {
     const rootIndex = findRootIndex(text, rootNames);
     if (rootIndex === -1) return null;
     const xml = text.slice(rootIndex);
     return (
         (yield* buildTree(xml, createStrictTokenizer)) ??
-        (yield* buildTree(escapeStrayBrackets(xml), createTolerantTokenizer))
+        (yield* buildTree(escapeStrayBrackets(repairXml(xml)), createTolerantTokenizer))
     );
 }

@@ -1,4 +1,4 @@
-import { findChildren, getText } from "../../xml/elements";
+import { findDescendants, getText } from "../../xml/elements";
 import { findAlternateUrl, findValue } from "./fields";
 import { resolveUrl } from "./resolveUrl";
 
@@ -27,7 +27,7 @@ export const ATOM_ADAPTER = {
         ],
     },
     findChannel: (root) => root,
-    findItems: (root) => (root.name === "atom:entry" ? [root] : findChildren(root, "atom:entry")),
+    findItems: (root) => (root.name === "atom:entry" ? [root] : findDescendants(root, "atom:entry")),
     findSiteUrl: findAlternateUrl,
     findItemLink: (entry, fields, baseUrl) =>
         findAlternateUrl(fields, baseUrl) ?? findValue(fields, ["atom:id"], readIdAsUrl),

@@ -6,6 +6,7 @@ import { resolveUrl } from "./resolveUrl";
 import { convertHtmlToPlainText, convertToPlainText } from "./text";
 
 const EMAIL_AND_NAME_PATTERN = /^[^\s@]+@\S+ ?\((.+)\)$|^([^<(]+)[<(][^\s@]+@\S+[>)]$/;
+const URL_ATTRIBUTES = ["href", "url", "rdf:resource", "resource", "enc:url"];
 const HTML_TYPE_PATTERN = /html/i;
 
 /** Returns the first non-empty result of `readValue(element, baseUrl)` over the fields in `names`, or null. */
@@ -45,11 +46,10 @@ export const readPersonName = (element) => {
 
 /** Reads a URL from the attribute, child or text in which the formats and their extensions give it. */
 export const readUrl = (element, baseUrl) => {
-    const { attributes } = element;
-    const attributeName = attributes.href ? "href" : attributes.url ? "url" : "rdf:resource";
-    const url =
-        getAttribute(element, attributeName) ||
-        getText(hasChildElements(element) ? findChild(element, "url") : element);
+    const attributeName = URL_ATTRIBUTES.find((name) => element.attributes[name]);
+    const url = attributeName
+        ? getAttribute(element, attributeName)
+        : getText(hasChildElements(element) ? findChild(element, "url") : element);
     return resolveUrl(url, readXmlBase(element, baseUrl) ?? baseUrl);
 };
 

@@ -27,13 +27,19 @@ export const selectAudio = (files) => {
 
 export const selectImage = (files) => files.find(isImage);
 
-/** Returns the enclosure fields of an item. Without `audio`, the enclosure is the first of `enclosures`. */
+/** Returns the first audio enclosure, else the first one. Audio that is declared elsewhere outranks only an image. */
+const selectEnclosure = (audio, enclosures) => {
+    const enclosure = enclosures.length > 1 ? (enclosures.find(isAudio) ?? enclosures[0]) : enclosures[0];
+    return !enclosure || (audio && audio !== enclosure && isImage(enclosure)) ? audio : enclosure;
+};
+
 export const getEnclosureFields = (audio, enclosures) => {
-    const enclosure = audio ?? enclosures[0];
-    const byteCount = Number(enclosure?.byteCount);
+    const enclosure = selectEnclosure(audio, enclosures);
+    const byteCount = Number((audio ?? enclosure)?.byteCount);
     return {
         enclosureUrl: enclosure?.url ?? null,
         enclosureBytes: Number.isSafeInteger(byteCount) && byteCount > 0 ? byteCount : null,
-        audioUrl: audio?.url ?? null,
+        // Native players reject a URL that contains spaces.
+        audioUrl: audio?.url.replaceAll(" ", "%20") ?? null,
     };
 };

@@ -9,6 +9,7 @@ const BODY_FIELDS = [
     "atom:content",
     "xhtml:body",
     "xhtml:div",
+    "xhtml:content",
     "yandex:full-text",
     "full-text",
     "fulltext",

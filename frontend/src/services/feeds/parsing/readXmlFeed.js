@@ -1,4 +1,4 @@
-import { getAttribute, getLocalName, groupChildren } from "../../xml/elements";
+import { getAttribute, getLocalName, groupChildren, hasChildElements } from "../../xml/elements";
 import { parseXml } from "../../xml/parseXml";
 import { ATOM_ADAPTER } from "./atomAdapter";
 import { findValue, readDate, readPersonName, readPlainText, readUrl, readXmlBase } from "./fields";
@@ -42,7 +42,7 @@ export function* readXmlFeed(text, url) {
     if (!adapter) return null;
     const channel = adapter.findChannel(root);
     // An item that is still open at the end of a truncated download may lack its guid or enclosure.
-    const itemElements = adapter.findItems(root).filter((element) => element.isClosed);
+    const itemElements = adapter.findItems(root).filter((element) => element.isClosed && hasChildElements(element));
     const fields = groupChildren(channel ?? root);
     const title = findValue(fields, adapter.feedFields.title, readPlainText);
     const isEmptyFeed = channel?.isClosed && (channel !== root || title !== null || root.attributes.xmlns);

@@ -1,4 +1,4 @@
-const ABSOLUTE_URL_PATTERN = /^https?:\/\/[^\s/?#]\S*$/;
+const ABSOLUTE_URL_PATTERN = /^https?:\/\/[^\s/?#]+(?:[/?#][^\t\n\r]*)?$/;
 const SUBSCRIPTION_SCHEME_PATTERN = /^(?:feed|itpc|pcast|podcast|rss):(?:\/\/)?(https?:\/\/)?/i;
 const WEB_PROTOCOLS = new Set(["http:", "https:"]);
 

@@ -1,4 +1,4 @@
-import { findChildren, getAttribute, getText } from "../../xml/elements";
+import { findChild, findDescendants, getAttribute, getText } from "../../xml/elements";
 import { findAlternateUrl, findValue, readUrl } from "./fields";
 import { resolveUrl } from "./resolveUrl";
 
@@ -46,13 +46,9 @@ export const RSS_ADAPTER = {
             "updated",
         ],
     },
-    findChannel: (root) => (root.name === "channel" ? root : findChildren(root, "channel")[0]),
-    // RSS 1.0 has its items beside the channel, and some generators wrap them in <items>.
-    findItems: (root) => {
-        const channels = findChildren(root, "channel");
-        const wrappers = channels.flatMap((channel) => findChildren(channel, "items"));
-        return [...channels, ...wrappers, root].flatMap((parent) => findChildren(parent, "item"));
-    },
+    findChannel: (root) => (root.name === "channel" ? root : findChild(root, "channel")),
+    // RSS 1.0 has its items beside the channel, and some generators wrap them in another element.
+    findItems: (root) => findDescendants(root, "item"),
     findSiteUrl: findLink,
     findItemLink: (item, fields, baseUrl) =>
         findLink(fields, baseUrl) ??
