@@ -1,0 +1,15 @@
+import { registerRootComponent } from "expo";
+
+import { createDeviceAdapters } from "./src/adapters/createDeviceAdapters";
+import { registerBackgroundTask } from "./src/adapters/registerBackgroundTask";
+import { App } from "./src/App";
+import { createServices } from "./src/services/createServices";
+
+// One set of services is shared by the screens and by the tasks that run with no component mounted.
+const adapters = createDeviceAdapters();
+const services = createServices(adapters);
+
+registerBackgroundTask(() => services.runBackgroundTask()).catch((error) =>
+    console.warn("Background task registration failed:", error),
+);
+registerRootComponent(() => <App adapters={adapters} services={services} />);
