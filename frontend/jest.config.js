@@ -1,3 +1,5 @@
+const path = require("node:path");
+
 const ES_MODULE_PACKAGES = [
     "(jest-)?react-native",
     "@react-native",
@@ -17,9 +19,9 @@ const ES_MODULE_PACKAGES = [
     "domelementtype",
     "domutils",
     "dom-serializer",
-    "saxen",
     "p-limit",
     "yocto-queue",
+    "saxen",
 ];
 
 const createPlatformProject = (platform) => ({
@@ -27,7 +29,22 @@ const createPlatformProject = (platform) => ({
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     testMatch: ["<rootDir>/**/__tests__/**/*.test.js"],
-    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join("|")})`],
+    setupFiles: ["<rootDir>/dev/testing/mockNativeModules.js"],
+    transform: {
+        // The preset looks for a Babel configuration in the working directory, which is the repository root.
+        "\\.[jt]sx?$": [
+            "babel-jest",
+            {
+                configFile: path.join(__dirname, "babel.config.js"),
+                caller: { name: "metro", bundler: "jest", platform },
+            },
+        ],
+        "\\.(css|woff2)$": "jest-expo/src/preset/assetFileTransformer.js",
+    },
+    transformIgnorePatterns: [
+        `/node_modules/(?!${ES_MODULE_PACKAGES.join("|")})`,
+        "/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/",
+    ],
 });
 
 module.exports = { projects: [createPlatformProject("ios"), createPlatformProject("android")] };

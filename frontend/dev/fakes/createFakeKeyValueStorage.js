@@ -4,7 +4,7 @@ import { createWriteFaults } from "./createWriteFaults";
 
 const MAX_VALUE_BYTES = 1024 * 1024;
 // Equals the AsyncStorage_db_size_in_MB Gradle property of the Android build.
-const MAX_TOTAL_BYTES = 256 * 1024 * 1024;
+const MAX_TOTAL_BYTES = 512 * 1024 * 1024;
 
 /** In-memory AsyncStorage with Android's size limits. Tests may read and edit `values` and `stats` directly. */
 export const createFakeKeyValueStorage = ({
