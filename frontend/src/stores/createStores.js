@@ -1,6 +1,7 @@
 import { DEFAULT_SETTINGS } from "../constants/settings";
 import { createDerivedStore, createRevisionStore, filterChanges } from "./createDerivedStore";
 import { createFeedStore } from "./createFeedStore";
+import { createSyncStore } from "./createSyncStore";
 import { createToastStore } from "./toastStore";
 
 const createFieldChangeTest =
@@ -34,6 +35,7 @@ export const createStores = (services) => {
             filterChanges(library.feeds, createFieldChangeTest(["isSubscribed", "muted", "categoryId"])),
         ]),
         toast: createToastStore(),
+        sync: createSyncStore(services),
         refreshProgress: services.refresh.progressStore,
         filterProgress: services.filters.progressStore,
     };

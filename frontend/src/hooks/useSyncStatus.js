@@ -1,0 +1,13 @@
+import { useShallow } from "zustand/react/shallow";
+
+import { useAppStore } from "./AppContext";
+
+const selectStatus = ({ isEnabled, isPaused, isSyncing, lastSyncAt }) => ({
+    isEnabled,
+    isPaused,
+    isSyncing,
+    lastSyncAt,
+});
+
+/** Returns `{ isEnabled, isPaused, isSyncing, lastSyncAt }`. */
+export const useSyncStatus = () => useAppStore("sync", useShallow(selectStatus));
