@@ -1,0 +1,60 @@
+"""Connections, database creation and migration."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import URL, Connection, Engine, NullPool, create_engine, text
+from sqlalchemy.exc import OperationalError
+
+ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def create_database_engine(database_url: str) -> Engine:
+    """Connections autocommit, so a single statement costs one round trip. Use begin_transaction for several."""
+    return create_engine(
+        database_url,
+        isolation_level="AUTOCOMMIT",
+        hide_parameters=True,
+        pool_pre_ping=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+@contextmanager
+def begin_transaction(engine: Engine) -> Iterator[Connection]:
+    """Uses READ COMMITTED, so a statement that follows a row lock sees what the lock's previous holder wrote."""
+    with engine.connect().execution_options(isolation_level="READ COMMITTED") as connection, connection.begin():
+        yield connection
+
+
+@contextmanager
+def connect_to_maintenance_database(database_url: URL) -> Iterator[Connection]:
+    engine = create_engine(
+        database_url.set(database="postgres"),
+        isolation_level="AUTOCOMMIT",
+        poolclass=NullPool,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+    with engine.connect() as connection:
+        yield connection
+
+
+def create_database_if_absent(engine: Engine) -> None:
+    try:
+        # Tried first, because a role that owns an existing database may have no access to the maintenance database.
+        engine.connect().close()
+    except OperationalError:
+        with connect_to_maintenance_database(engine.url) as connection:
+            name = engine.url.database or ""
+            if connection.scalar(text("SELECT true FROM pg_database WHERE datname = :name"), {"name": name}):
+                raise
+            connection.exec_driver_sql(f"CREATE DATABASE {connection.dialect.identifier_preparer.quote(name)}")
+
+
+def migrate_database(engine: Engine) -> None:
+    with begin_transaction(engine) as connection:
+        command.upgrade(Config(ALEMBIC_CONFIG_PATH, attributes={"connection": connection}), "head")
