@@ -26,7 +26,7 @@ export const ConfirmationDialog = ({
 
     return (
         <AppModal isVisible={isVisible} label={title} placement="center" onClose={onClose} onHidden={runDeferredAction}>
-            <View className="mb-8 w-[88%] max-w-[360px] shrink rounded-card bg-card">
+            <View className="mb-8 w-[88%] max-w-[360px] shrink rounded-card border border-border bg-card">
                 <ScrollView
                     className="grow-0"
                     contentContainerClassName="items-center px-5 pt-6"

@@ -11,7 +11,8 @@ const CONTENT_CLASSES = "min-h-[52px] flex-1 flex-row items-center gap-3 pl-4";
 
 /**
  * A list row. `leading` and `accessory` are decorative elements inside the touch target; `trailing` is rendered
- * outside it, so it may contain controls. Remaining props go to the Touchable.
+ * outside it, so it may contain controls. Remaining props go to the Touchable; pass `label` when an accessory
+ * carries information.
  */
 export const Row = ({
     title,
@@ -31,6 +32,7 @@ export const Row = ({
 }) => {
     const isLargeText = useIsLargeText();
     const hasValue = value !== undefined && value !== null;
+    const defaultLabel = [title, subtitle, hasValue && String(value)].filter(Boolean).join(", ");
     const valueText = hasValue && (
         <AppText
             color="textMuted"
@@ -68,7 +70,7 @@ export const Row = ({
     return (
         <View className="flex-row">
             {touchableProps.onPress ? (
-                <Touchable feedback="highlight" className={CONTENT_CLASSES} {...touchableProps}>
+                <Touchable label={defaultLabel} feedback="highlight" className={CONTENT_CLASSES} {...touchableProps}>
                     {content}
                 </Touchable>
             ) : (

@@ -35,7 +35,7 @@ const SheetPanel = ({ title, subtitle, footer, isPadded, onClose, children }) =>
                     onResponderTerminate={endDrag}
                 >
                     <View className="mt-2 h-1 w-9 self-center rounded-full bg-track" />
-                    <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2.5 pt-1">
+                    <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2.5 pt-2">
                         <View className="flex-1">
                             <AppText role="heading" variant="heading" numberOfLines={2}>
                                 {title}

@@ -76,7 +76,7 @@ export const Slider = ({
             onAccessibilityAction={({ nativeEvent }) => adjustValue(nativeEvent.actionName)}
             onKeyDown={({ nativeEvent }) => adjustValue(nativeEvent.key)}
             onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width - THUMB_SIZE)}
-            onStartShouldSetResponder={() => !isDisabled && trackWidth > 0}
+            onStartShouldSetResponder={() => !isDisabled}
             onResponderTerminationRequest={() => false}
             onResponderGrant={startDrag}
             onResponderMove={updateDrag}

@@ -1,12 +1,19 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useState } from "react";
+import { createAppError } from "../../../utils/createAppError";
+import { getErrorMessage } from "../../../utils/getErrorMessage";
 import { ActionMenuSheet } from "../ActionMenuSheet";
 import { Button } from "../Button";
 import { ConfirmationDialog } from "../ConfirmationDialog";
 import { PickerRow } from "../PickerRow";
+import { TextPromptSheet } from "../TextPromptSheet";
 import { renderComponent } from "./renderComponent";
 
-const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(500));
+// React commits at the end of each act(), so an animation that follows another one needs a second call.
+const finishAnimations = async () => {
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    await act(() => jest.advanceTimersByTimeAsync(500));
+};
 
 const pressAndFinishAnimations = async (name, role = "button") => {
     await fireEvent.press(screen.getByRole(role, { name }));
@@ -76,4 +83,25 @@ test("a picker row reports the selected option", async () => {
     await pressAndFinishAnimations("50 items", "radio");
 
     expect(onChange).toHaveBeenCalledWith(50);
+});
+
+test("a text prompt keeps its text and shows the error when submitting fails", async () => {
+    const error = createAppError("write-failed", "The disk is full");
+    const onClose = jest.fn();
+    await renderComponent(
+        <TextPromptSheet
+            isVisible
+            title="New category"
+            label="Name"
+            onSubmit={() => Promise.reject(error)}
+            onClose={onClose}
+        />,
+    );
+    await fireEvent.changeText(screen.getByLabelText("Name"), "Science");
+
+    await pressAndFinishAnimations("Save");
+
+    expect(screen.getByText(getErrorMessage(error))).toBeOnTheScreen();
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Science");
+    expect(onClose).not.toHaveBeenCalled();
 });
