@@ -21,7 +21,6 @@ const ES_MODULE_PACKAGES = [
     "dom-serializer",
     "p-limit",
     "yocto-queue",
-    "saxen",
 ];
 
 const createPlatformProject = (platform) => ({
@@ -47,4 +46,8 @@ const createPlatformProject = (platform) => ({
     ],
 });
 
-module.exports = { projects: [createPlatformProject("ios"), createPlatformProject("android")] };
+module.exports = {
+    projects: [createPlatformProject("ios"), createPlatformProject("android")],
+    // Routes and React Native modules load lazily, so on a cold cache Babel compiles them inside the first screen test.
+    testTimeout: 120_000,
+};

@@ -2,7 +2,7 @@ import { assertFileSize } from "../../utils/assertFileSize";
 import { createAppError } from "../../utils/createAppError";
 import { resolveFeedUrl, resolveUrl } from "../feeds/parsing/resolveUrl";
 import { decodeDocument } from "../xml/decodeDocument";
-import { getAttribute, getLocalName, isElement } from "../xml/elements";
+import { getAttribute, getLocalName } from "../xml/elements";
 import { normalizeText } from "../xml/normalizeText";
 import { parseXml } from "../xml/parseXml";
 import { runSteps } from "../xml/runSteps";
@@ -43,7 +43,7 @@ const shortenCategory = (name) => {
 
 /** Adds the feeds below `parent` to `feedByUrl`. A repeated feed is skipped, but supplies a missing category. */
 function* collectFeeds(parent, parentCategory, feedByUrl) {
-    for (const element of parent.children.filter(isElement)) {
+    for (const element of parent.children) {
         const isOutline = getLocalName(element) === "outline";
         const name = isOutline ? readName(element) : "";
         const url = isOutline ? readFeedUrl(element) : null;

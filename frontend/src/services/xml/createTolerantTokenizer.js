@@ -59,7 +59,7 @@ export const createTolerantTokenizer = (builder, xml) => {
         {
             onopentagname: (start, end) => {
                 tagName = readName(start, end);
-                attributes = Object.create(null);
+                attributes = {};
             },
             onattribname: (start, end) => {
                 attributeName = readName(start, end);

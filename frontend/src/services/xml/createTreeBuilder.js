@@ -1,69 +1,67 @@
-import { assertDepth, assertElementCount } from "./limits";
+import { escapeHtmlText } from "../content/escapeHtml";
+import { decodeEntities } from "./elements";
+import { assertWithinLimits } from "./limits";
 import { createNamespaceScope, extendNamespaceScope, resolveElementName } from "./namespaces";
 
-// Most elements have no attributes and no child elements. Sharing these values halves the memory of a tree.
-const NO_ATTRIBUTES = Object.freeze(Object.create(null));
+// Most elements have no attributes and no child elements, so they share these values.
+const NO_ATTRIBUTES = Object.freeze({});
 const NO_CHILDREN = Object.freeze([]);
 
-const appendChild = (parent, child) => {
-    if (parent.children === NO_CHILDREN) parent.children = [child];
-    else parent.children.push(child);
-};
-
-const normalizeAttributes = (rawAttributes) => {
-    let attributes = NO_ATTRIBUTES;
-    for (const name in rawAttributes) {
-        if (attributes === NO_ATTRIBUTES) attributes = Object.create(null);
-        attributes[name.toLowerCase()] = rawAttributes[name];
-    }
-    return attributes;
-};
-
-const findNamespaceDeclarations = (attributes) => {
+/** Changes the names in `attributes` to lower case, and returns the namespace declarations among them, or null. */
+const normalizeAttributes = (attributes) => {
     let declarations = null;
-    for (const name in attributes) {
-        if (name === "xmlns" || name.startsWith("xmlns:")) (declarations ??= []).push([name, attributes[name]]);
+    for (const rawName in attributes) {
+        const name = rawName.toLowerCase();
+        if (name !== rawName) attributes[name] = attributes[rawName];
+        if (name.startsWith("xmlns")) (declarations ??= []).push([name, attributes[name]]);
     }
     return declarations;
 };
 
 /**
- * Builds the first root element from balanced tokenizer events.
+ * Builds the first root element from balanced tokenizer events. An element has:
+ * - `name`, in lower case with its canonical prefix, and `attributes`;
+ * - `text`, up to its first child element, and `tail`, the text between its end tag and the next tag;
+ * - `children`, `parent`, `scope` (its namespaces) and `isClosed`.
  *
- * An element is `{ name, attributes, children, isClosed }`. A child is an element, a `{ cdata }` section or a string.
- * Strings and attribute values keep their entities until they are read, since most of a feed is never read.
+ * Text keeps its entities until it is read, since much of a feed is never read, unless `isTextDecoded` is set.
  */
 export const createTreeBuilder = () => {
-    const document = { name: "", attributes: NO_ATTRIBUTES, children: NO_CHILDREN, isClosed: false };
-    const ancestors = [];
-    const ancestorScopes = [];
+    const document = { name: "", text: "", children: [], scope: createNamespaceScope() };
     let current = document;
-    let scope = createNamespaceScope();
-    let root = null;
+    let previousSibling = null;
+    let depth = 0;
     let elementCount = 0;
 
-    const openElement = (tagName, rawAttributes) => {
-        assertDepth(ancestors.push(current));
-        assertElementCount(++elementCount);
-        ancestorScopes.push(scope);
-        const attributes = normalizeAttributes(rawAttributes);
-        const declarations = attributes === NO_ATTRIBUTES ? null : findNamespaceDeclarations(attributes);
-        if (declarations || !root) scope = extendNamespaceScope(scope, tagName, declarations ?? []);
-        const element = {
-            name: resolveElementName(scope, tagName),
+    const openElement = (tagName, attributes = NO_ATTRIBUTES) => {
+        assertWithinLimits(++depth, ++elementCount);
+        const parent = current;
+        const declarations = attributes === NO_ATTRIBUTES ? null : normalizeAttributes(attributes);
+        const scope =
+            declarations || depth === 1
+                ? extendNamespaceScope(parent.scope, tagName, declarations ?? [])
+                : parent.scope;
+        current = {
+            name: scope.names.get(tagName) ?? resolveElementName(scope, tagName),
             attributes,
+            text: "",
+            isTextDecoded: false,
+            tail: "",
             children: NO_CHILDREN,
+            parent,
+            scope,
             isClosed: false,
         };
-        appendChild(current, element);
-        root ??= element;
-        current = element;
+        if (parent.children === NO_CHILDREN) parent.children = [current];
+        else parent.children.push(current);
+        previousSibling = null;
     };
 
     const closeElement = () => {
         current.isClosed = true;
-        current = ancestors.pop();
-        scope = ancestorScopes.pop();
+        previousSibling = current;
+        current = current.parent;
+        depth--;
     };
 
     const closeElementWithoutEndTag = () => {
@@ -71,12 +69,25 @@ export const createTreeBuilder = () => {
         closeElement();
     };
 
+    const addText = (text) => {
+        if (previousSibling) previousSibling.tail += text;
+        else current.text += current.isTextDecoded ? decodeEntities(text) : text;
+    };
+
+    const addCdata = (cdata) => {
+        // Beside inline markup, CDATA holds text in XHTML and more markup everywhere else.
+        if (current.name.startsWith("xhtml:")) return addText(escapeHtmlText(cdata));
+        if (previousSibling) return addText(cdata);
+        current.text = (current.isTextDecoded ? current.text : decodeEntities(current.text).trimStart()) + cdata;
+        current.isTextDecoded = true;
+    };
+
     return {
         openElement,
         closeElement,
         closeElementWithoutEndTag,
-        addText: (text) => appendChild(current, text),
-        addCdata: (cdata) => appendChild(current, { cdata }),
-        getRoot: () => root,
+        addText,
+        addCdata,
+        getRoot: () => document.children[0],
     };
 };

@@ -1,81 +1,62 @@
-import { decodeHTMLStrict } from "entities/decode";
-
-import { escapeHtmlText } from "../content/escapeHtml";
+import { decodeHTML, DecodingMode } from "entities/decode";
 
 export const VOID_HTML_ELEMENTS = new Set(["area", "br", "col", "embed", "hr", "img", "input", "meta", "param", "wbr"]);
 
-const normalizeLineEndings = (text) => (text.includes("\r") ? text.replace(/\r\n?/g, "\n") : text);
+/** Decodes XML and HTML entities. Only those that end in ";" are decoded, so "&copy=2" in a URL is kept. */
+export const decodeEntities = (text) => (text.includes("&") ? decodeHTML(text, DecodingMode.Strict) : text);
 
-export const isElement = (node) => node.name !== undefined;
+const normalizeLineEndings = (text) => (text.includes("\r") ? text.replace(/\r\n?/g, "\n") : text);
 
 export const getLocalName = ({ name }) => name.slice(name.indexOf(":") + 1);
 
 export const findChildren = (element, name) => element.children.filter((child) => child.name === name);
 
-export const findChild = (element, name) => element?.children.find((child) => child.name === name);
+export const findChild = (element, name) => element.children.find((child) => child.name === name);
 
 /** Appends to `matches` the outermost descendants of `element` that have `name`, in document order. */
 export const findDescendants = (element, name, matches = []) => {
     for (const child of element.children) {
         if (child.name === name) matches.push(child);
-        else if (isElement(child)) findDescendants(child, name, matches);
+        else if (child.children.length > 0) findDescendants(child, name, matches);
     }
     return matches;
 };
 
-export const hasChildElements = (element) => element.children.some(isElement);
-
-/** Returns the child elements by name, as arrays in document order. */
-export const groupChildren = ({ children }) => {
+/** Returns `elements` by name, as arrays in document order. */
+export const groupByName = (elements) => {
     const groups = Object.create(null);
-    for (let index = 0; index < children.length; index++) {
-        const { name } = children[index];
-        if (name === undefined) continue;
-        if (groups[name]) groups[name].push(children[index]);
-        else groups[name] = [children[index]];
+    for (let index = 0; index < elements.length; index++) {
+        const element = elements[index];
+        const group = groups[element.name];
+        if (group) group.push(element);
+        else groups[element.name] = [element];
     }
     return groups;
 };
 
-/** Returns the trimmed value of an attribute, or "". Only entities that end in ";" are decoded, so "&copy=2" stays. */
+/** Returns the decoded and trimmed value of an attribute, or "". */
 export const getAttribute = (element, name) => {
     const value = element?.attributes[name];
-    return value ? decodeHTMLStrict(value).trim() : "";
+    return value ? decodeEntities(value).trim() : "";
 };
 
-const concatenateText = ({ children }) => {
-    let text = "";
-    for (let index = 0; index < children.length; index++) {
-        const child = children[index];
-        text += typeof child === "string" ? decodeHTMLStrict(child) : (child.cdata ?? concatenateText(child));
-    }
-    return text;
-};
-
-/** Returns the trimmed text of `element` and its descendants, or "". */
-export const getText = (element) => (element ? normalizeLineEndings(concatenateText(element).trim()) : "");
+/** Returns the decoded and trimmed text of `element` up to its first child element, or "". */
+export const getText = (element) =>
+    element ? normalizeLineEndings((element.isTextDecoded ? element.text : decodeEntities(element.text)).trim()) : "";
 
 /** Returns the approximate length of the content of `element`, without decoding it. */
-export const getContentLength = (element) =>
-    element.children.reduce(
-        (length, child) => length + (child.length ?? child.cdata?.length ?? getContentLength(child)),
-        0,
-    );
+export const getContentLength = ({ text, children }) =>
+    children.reduce((length, child) => length + getContentLength(child) + child.tail.length, text.length);
 
-const serializeContent = ({ name, children }) =>
-    children
-        .map((child) => {
-            if (isElement(child)) return serializeElement(child);
-            // CDATA holds text in XHTML, and markup everywhere else.
-            return child.cdata && name.startsWith("xhtml:") ? escapeHtmlText(child.cdata) : (child.cdata ?? child);
-        })
-        .join("");
+const serializeContent = ({ text, children }) =>
+    children.reduce((html, child) => html + serializeElement(child) + child.tail, text);
 
 const serializeElement = (element) => {
     const name = getLocalName(element);
-    const attributes = Object.entries(element.attributes)
-        .map(([attributeName, value]) => ` ${attributeName}="${value.replaceAll('"', "&quot;")}"`)
-        .join("");
+    let attributes = "";
+    for (const attributeName in element.attributes) {
+        attributes += ` ${attributeName}="${element.attributes[attributeName].replaceAll('"', "&quot;")}"`;
+    }
     const endTag = element.isEndTagMissing || VOID_HTML_ELEMENTS.has(name) ? "" : `</${name}>`;
     return `<${name}${attributes}>${serializeContent(element)}${endTag}`;
 };

@@ -54,10 +54,8 @@ const findCanonicalPrefix = (scope, prefix) => {
     return prefix;
 };
 
-/** Returns `tagName` in lower case with its canonical prefix, such as "itunes:duration" for "iT:Duration". */
+/** Returns `tagName` in lower case with its canonical prefix, such as "itunes:duration" for "iT:Duration", and caches it. */
 export const resolveElementName = (scope, tagName) => {
-    const cachedName = scope.names.get(tagName);
-    if (cachedName !== undefined) return cachedName;
     const lowerCaseName = tagName.toLowerCase();
     const colonIndex = lowerCaseName.indexOf(":");
     const prefix = findCanonicalPrefix(scope, lowerCaseName.slice(0, Math.max(colonIndex, 0)));

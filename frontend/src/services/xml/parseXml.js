@@ -3,42 +3,20 @@ import { createTolerantTokenizer, escapeStrayBrackets } from "./createTolerantTo
 import { createTreeBuilder } from "./createTreeBuilder";
 
 const CHUNK_LENGTH = 32 * 1024;
-// The strict tokenizer rescans an unfinished section with each chunk, so a chunk never ends inside one.
-const SECTION_DELIMITERS = [
-    ["<![CDATA[", "]]>"],
-    ["<!--", "-->"],
-    ["<?", "?>"],
-];
-
-const findIndexOrEnd = (xml, text, fromIndex) => {
-    const index = xml.indexOf(text, fromIndex);
-    return index === -1 ? xml.length : index;
-};
-
-/** Returns the index of a "<" at least `CHUNK_LENGTH` after `startIndex`, or the end of `xml`. */
-const findChunkEnd = (xml, startIndex) => {
-    let endIndex = findIndexOrEnd(xml, "<", startIndex + CHUNK_LENGTH);
-    const chunk = xml.slice(startIndex, endIndex);
-    for (const [opening, closing] of SECTION_DELIMITERS) {
-        const openingIndex = chunk.lastIndexOf(opening);
-        if (openingIndex === -1) continue;
-        endIndex = Math.max(endIndex, findIndexOrEnd(xml, closing, startIndex + openingIndex));
-    }
-    return findIndexOrEnd(xml, "<", endIndex);
-};
 
 function* buildTree(xml, createTokenizer) {
     const builder = createTreeBuilder();
     const tokenizer = createTokenizer(builder, xml);
     let startIndex = 0;
     while (startIndex < xml.length && !tokenizer.hasFailed() && !builder.getRoot()?.isClosed) {
-        const endIndex = findChunkEnd(xml, startIndex);
+        // A chunk that ends with a tag leaves nothing for the tokenizer to buffer.
+        const endIndex = xml.indexOf(">", startIndex + CHUNK_LENGTH) + 1 || xml.length;
         tokenizer.write(xml.slice(startIndex, endIndex));
         startIndex = endIndex;
         yield;
     }
     if (!tokenizer.hasFailed()) tokenizer.end();
-    return tokenizer.hasFailed() ? null : builder.getRoot();
+    return tokenizer.hasFailed() ? null : (builder.getRoot() ?? null);
 }
 
 // A feed can be wrapped in an HTML page, but a page that only quotes one is not a feed.

@@ -1,5 +1,7 @@
 import MurmurHash3 from "imurmurhash";
 
+import { mapInSteps } from "../../xml/runSteps";
+
 const CONTENT_FIELDS = ["title", "link", "enclosureUrl", "publishedAt", "excerptHtml"];
 
 const getTitleAndDate = ({ title, publishedAt }) =>
@@ -21,15 +23,23 @@ const ID_SOURCES = [
 
 const isSameContent = (first, second) => CONTENT_FIELDS.every((field) => first[field] === second[field]);
 
-function* groupByCandidateId(items, getCandidateId) {
-    const groups = new Map();
-    for (const item of items) {
+/** Gives each of `items` its candidate id, unless a distinct item has the same id or candidate. Returns the rest. */
+function* assignCandidateIds(items, getCandidateId, assignedIds) {
+    const ownerById = new Map();
+    const contestedIds = new Set();
+    const candidateIds = yield* mapInSteps(items, (item) => {
         const id = getCandidateId(item);
-        if (groups.has(id)) groups.get(id).push(item);
-        else groups.set(id, [item]);
-        yield;
-    }
-    return groups;
+        const owner = ownerById.get(id);
+        if (assignedIds.has(id) || (owner && !isSameContent(owner, item))) contestedIds.add(id);
+        else if (!owner) ownerById.set(id, item);
+        return id;
+    });
+    return items.filter((item, index) => {
+        const id = candidateIds[index];
+        item.id = id && !contestedIds.has(id) ? id : null;
+        assignedIds.add(item.id);
+        return item.id === null;
+    });
 }
 
 /**
@@ -37,23 +47,11 @@ function* groupByCandidateId(items, getCandidateId) {
  * result does not depend on the order of `items`, and exact duplicates get the same id. This generator pauses often.
  */
 export function* assignItemIds(items) {
-    const assignedIds = new Set();
     let pendingItems = items;
+    const assignedIds = new Set();
     for (const getCandidateId of ID_SOURCES) {
-        const groups = yield* groupByCandidateId(pendingItems, getCandidateId);
-        pendingItems = [];
-        for (const [id, group] of groups) {
-            const isUnique = id && !assignedIds.has(id) && group.every((item) => isSameContent(item, group[0]));
-            if (isUnique) assignedIds.add(id);
-            for (const item of group) {
-                if (isUnique) item.id = id;
-                else pendingItems.push(item);
-            }
-            yield;
-        }
+        if (pendingItems.length === 0) return;
+        pendingItems = yield* assignCandidateIds(pendingItems, getCandidateId, assignedIds);
     }
-    for (const item of pendingItems) {
-        item.id = getContentHash(item);
-        yield;
-    }
+    yield* mapInSteps(pendingItems, (item) => (item.id = getContentHash(item)));
 }

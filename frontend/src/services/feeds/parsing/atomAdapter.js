@@ -1,5 +1,5 @@
 import { findDescendants, getText } from "../../xml/elements";
-import { findAlternateUrl, findValue } from "./fields";
+import { findAlternateUrl, findFirst } from "./fields";
 import { resolveUrl } from "./resolveUrl";
 
 const readIdAsUrl = (id) => resolveUrl(getText(id));
@@ -30,6 +30,6 @@ export const ATOM_ADAPTER = {
     findItems: (root) => (root.name === "atom:entry" ? [root] : findDescendants(root, "atom:entry")),
     findSiteUrl: findAlternateUrl,
     findItemLink: (entry, fields, baseUrl) =>
-        findAlternateUrl(fields, baseUrl) ?? findValue(fields, ["atom:id"], readIdAsUrl),
-    findItemGuid: (entry, fields) => findValue(fields, ["atom:id"], getText),
+        findAlternateUrl(fields, baseUrl) ?? findFirst(fields["atom:id"], readIdAsUrl),
+    findItemGuid: (entry, fields) => findFirst(fields["atom:id"], getText),
 };

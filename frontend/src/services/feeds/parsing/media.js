@@ -1,25 +1,42 @@
 // A media file is `{ url, type, byteCount, duration }`: an absolute URL and three strings, "" when not declared.
 
-const AUDIO_EXTENSIONS = "mp3|m4a|m4b|aac|oga|ogg|opus|wav|flac|mpga|mp2|weba|aiff?";
-const AUDIO_TYPE_PATTERN = new RegExp(`^(?:x-)?audio|^(?:application/)?(?:x-|\\.)?(?:${AUDIO_EXTENSIONS})\\b`, "i");
-const AUDIO_URL_PATTERN = new RegExp(`\\.(?:${AUDIO_EXTENSIONS})(?:$|[?#&;])`, "i");
+const AUDIO_EXTENSIONS = "mp3 m4a m4b aac oga ogg opus wav flac mpga mp2 weba aif aiff".split(" ");
+const KIND_BY_EXTENSION = new Map([
+    ...AUDIO_EXTENSIONS.map((extension) => [extension, "audio"]),
+    ..."jpg jpeg png gif webp avif".split(" ").map((extension) => [extension, "image"]),
+    ..."pdf zip torrent epub".split(" ").map((extension) => [extension, "other"]),
+]);
+const AUDIO_TYPE_PATTERN = new RegExp(
+    `^(?:x-)?audio|^(?:application/)?(?:x-|\\.)?(?:${AUDIO_EXTENSIONS.join("|")})\\b`,
+    "i",
+);
 const IMAGE_TYPE_PATTERN = /^image|^img/i;
-const IMAGE_URL_PATTERN = /\.(?:jpe?g|png|gif|webp|avif)(?:$|[?#&;])/i;
-const OTHER_URL_PATTERN = /^[^?#]*\.(?:pdf|zip|torrent|epub)(?:$|[?#])/i;
 /** iOS and Android both play these. */
 const PORTABLE_AUDIO_PATTERN = /mpeg|mp3|mp4|m4a|aac/i;
 
-export const isAudioUrl = (url) => AUDIO_URL_PATTERN.test(url);
+const getKindFromExtension = (path) => KIND_BY_EXTENSION.get(path.slice(path.lastIndexOf(".") + 1).toLowerCase());
 
-// Generators apply one default type to every file, so a known extension overrides the declared type.
-const isAudio = ({ url, type }) =>
-    isAudioUrl(url) ||
-    (AUDIO_TYPE_PATTERN.test(type) && !IMAGE_URL_PATTERN.test(url.split("?")[0]) && !OTHER_URL_PATTERN.test(url));
+const getKindFromUrl = (url) => {
+    const queryIndex = url.indexOf("?");
+    return getKindFromExtension(queryIndex === -1 ? url : url.slice(0, queryIndex));
+};
 
-const isImage = ({ url, type }) => (IMAGE_TYPE_PATTERN.test(type) || IMAGE_URL_PATTERN.test(url)) && !isAudioUrl(url);
+const getKindFromType = (type) =>
+    AUDIO_TYPE_PATTERN.test(type) ? "audio" : IMAGE_TYPE_PATTERN.test(type) ? "image" : null;
+
+// Generators apply one default type to every file, so the extension of the path overrides the declared type. The
+// extension at the end of a query, as in "download.php?file=1.mp3", is the weakest evidence.
+const getKind = ({ url, type }) => getKindFromUrl(url) ?? getKindFromType(type) ?? getKindFromExtension(url);
+
+const isAudio = (file) => getKind(file) === "audio";
+
+const isImage = (file) => getKind(file) === "image";
+
+export const isAudioUrl = (url) => getKindFromUrl(url) === "audio";
 
 /** Returns the first audio file, preferring a format that both platforms play. */
 export const selectAudio = (files) => {
+    if (files.length === 0) return undefined;
     const audioFiles = files.filter(isAudio);
     if (audioFiles.length < 2) return audioFiles[0];
     return audioFiles.find(({ url, type }) => PORTABLE_AUDIO_PATTERN.test(type || url)) ?? audioFiles[0];

@@ -5,7 +5,7 @@ const MIN_YEAR = 1000;
 const TWO_DIGIT_YEAR_PIVOT = 70;
 
 // Nearly all dates have one of these two forms, so they are tried before the general parser.
-const RFC_822_PATTERN = /^\w{3}, (\d\d?) (\w{3}) (\d{4}) (\d\d):(\d\d):(\d\d) (?:GMT|([+-])(\d\d)(\d\d))$/;
+const RFC_822_PATTERN = /^\w{3}, (\d\d?) (\w{3}) (\d{4}) (\d\d):(\d\d):(\d\d) (?:([+-])(\d\d)(\d\d)|([A-Z]+))$/;
 const RFC_3339_PATTERN = /^(\d{4})-(\d\d)-(\d\d)T(\d\d):(\d\d):(\d\d)(\.\d+)?(?:Z|([+-])(\d\d):(\d\d))$/;
 
 const UNIX_TIME_PATTERN = /^(\d{9,10})(\d{3})?$/;
@@ -21,7 +21,7 @@ const getOffsetMinutes = (sign, hours = 0, minutes = 0) => (sign === "-" ? -1 : 
 const formatDate = (year, month, day, hour, minute, second, fraction, offsetMinutes) => {
     if (!(year >= MIN_YEAR && year <= 9999 && month >= 1 && month <= 12 && day >= 1)) return null;
     if (hour > 24 || minute > 59 || second > 60 || Math.abs(offsetMinutes) > 24 * 60) return null;
-    if (day > 28 && day > new Date(Date.UTC(year, month, 0)).getUTCDate()) return null;
+    if (day > 28 && Date.UTC(year, month - 1, day) >= Date.UTC(year, month)) return null;
     const milliseconds = fraction ? fraction.slice(1, 4).padEnd(3, "0") : 0;
     const timeMs = Date.UTC(year, month - 1, day, hour, minute - offsetMinutes, second, milliseconds);
     // Generators write the Unix epoch for an unset date.
@@ -32,8 +32,9 @@ const parseStandardDate = (text) => {
     const rfc822 = RFC_822_PATTERN.exec(text);
     if (rfc822) {
         const month = MONTH_BY_PREFIX.get(rfc822[2].toLowerCase());
-        const offsetMinutes = getOffsetMinutes(rfc822[7], rfc822[8], rfc822[9]);
-        return formatDate(rfc822[3], month, rfc822[1], rfc822[4], rfc822[5], rfc822[6], "", offsetMinutes);
+        const offsetMinutes =
+            OFFSET_MINUTES_BY_ZONE.get(rfc822[10]?.toLowerCase()) ?? getOffsetMinutes(rfc822[7], rfc822[8], rfc822[9]);
+        return formatDate(+rfc822[3], month, +rfc822[1], +rfc822[4], +rfc822[5], +rfc822[6], "", offsetMinutes);
     }
     const rfc3339 = RFC_3339_PATTERN.exec(text);
     return rfc3339 && formatDate(...rfc3339.slice(1, 8), getOffsetMinutes(...rfc3339.slice(8)));

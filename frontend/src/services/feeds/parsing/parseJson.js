@@ -1,4 +1,4 @@
-import { assertDepth, assertElementCount } from "../../xml/limits";
+import { assertWithinLimits } from "../../xml/limits";
 
 const findStringEnd = (text, startIndex) => {
     for (let index = text.indexOf('"', startIndex); index !== -1; index = text.indexOf('"', index + 1)) {
@@ -10,7 +10,7 @@ const findStringEnd = (text, startIndex) => {
 };
 
 /** `JSON.parse` has no limits of its own, and deep nesting exhausts the stack on Hermes. */
-const assertWithinLimits = (text) => {
+const assertJsonWithinLimits = (text) => {
     const delimiterPattern = /["[\]{}]/g;
     let depth = 0;
     let containerCount = 0;
@@ -18,19 +18,20 @@ const assertWithinLimits = (text) => {
         const delimiter = text[delimiterPattern.lastIndex - 1];
         if (delimiter === '"') delimiterPattern.lastIndex = findStringEnd(text, delimiterPattern.lastIndex);
         else if (delimiter === "]" || delimiter === "}") depth--;
-        else {
-            assertDepth(++depth);
-            assertElementCount(++containerCount);
-        }
+        else assertWithinLimits(++depth, ++containerCount);
+    }
+};
+
+const parseOrNull = (text) => {
+    try {
+        return JSON.parse(text);
+    } catch {
+        return null;
     }
 };
 
 /** Returns the value in `text`, or null when it is not JSON. Unescaped line breaks and tabs in strings are accepted. */
 export const parseJson = (text) => {
-    assertWithinLimits(text);
-    try {
-        return JSON.parse(text.replace(/[\t\n\r]+/g, " "));
-    } catch {
-        return null;
-    }
+    assertJsonWithinLimits(text);
+    return parseOrNull(text) ?? parseOrNull(text.replace(/[\t\n\r]+/g, " "));
 };

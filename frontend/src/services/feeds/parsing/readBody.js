@@ -1,4 +1,4 @@
-import { getAttribute, getContentLength, getInnerHtml, getText, hasChildElements } from "../../xml/elements";
+import { getAttribute, getContentLength, getInnerHtml, getText } from "../../xml/elements";
 import { decodeText } from "../../content/decodeText";
 import { readXmlBase } from "./fields";
 import { containsMarkup, convertBodyToHtml, convertTextToHtml } from "./text";
@@ -37,9 +37,9 @@ const decodeBase64 = (text) => {
 };
 
 const readHtml = (element) => {
-    if (hasChildElements(element)) return getInnerHtml(element);
+    if (element.children.length > 0) return getInnerHtml(element);
     const type = getAttribute(element, "type").toLowerCase();
-    if (BINARY_TYPE_PATTERN.test(type)) return "";
+    if (type && BINARY_TYPE_PATTERN.test(type)) return "";
     const body = element.attributes.mode === "base64" ? decodeBase64(getText(element)) : getText(element);
     if (type === "text" || type === "text/plain") return convertTextToHtml(body);
     // White space in declared HTML is not significant, so its line breaks must not become <br>.
@@ -51,7 +51,8 @@ const findBody = (fields, names) => {
     for (let index = 0; index < names.length; index++) {
         const elements = fields[names[index]];
         if (!elements) continue;
-        for (const element of elements) {
+        for (let elementIndex = 0; elementIndex < elements.length; elementIndex++) {
+            const element = elements[elementIndex];
             const length = getContentLength(element);
             if (best && length < best.length * LENGTH_RATIO_TO_REPLACE) continue;
             const html = readHtml(element);

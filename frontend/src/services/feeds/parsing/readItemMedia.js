@@ -1,6 +1,6 @@
-import { findChildren, getAttribute, getText, groupChildren } from "../../xml/elements";
+import { findChildren, getAttribute, getText, groupByName } from "../../xml/elements";
 import { normalizeText } from "../../xml/normalizeText";
-import { findValue, getLinkRelation, readUrl } from "./fields";
+import { findFirst, findValue, getLinkRelation, readUrl } from "./fields";
 import { getEnclosureFields, isAudioUrl, selectAudio, selectImage } from "./media";
 import { parseDuration, parseSeconds } from "./parseDuration";
 import { resolveUrl } from "./resolveUrl";
@@ -17,22 +17,22 @@ const readFile = (element, url) => ({
 });
 
 const readFiles = (elements, baseUrl) =>
-    elements.map((element) => readFile(element, readUrl(element, baseUrl))).filter((file) => file.url);
+    elements?.map((element) => readFile(element, readUrl(element, baseUrl))).filter((file) => file.url) ?? NO_ELEMENTS;
 
 const readEnclosures = (fields, baseUrl) => {
-    const links = fields["atom:link"]?.filter((link) => getLinkRelation(link) === "enclosure") ?? NO_ELEMENTS;
-    const enclosures = fields.enclosure ?? fields["enc:enclosure"] ?? fields["atom:enclosure"] ?? NO_ELEMENTS;
-    return readFiles(enclosures.concat(links), baseUrl);
+    const links = fields["atom:link"]?.filter((link) => getLinkRelation(link) === "enclosure");
+    const enclosures = fields.enclosure ?? fields["enc:enclosure"] ?? fields["atom:enclosure"];
+    return readFiles(enclosures && links ? enclosures.concat(links) : (enclosures ?? links), baseUrl);
 };
 
 const readAlternateEnclosures = (fields, baseUrl) =>
-    (fields["podcast:alternateenclosure"] ?? NO_ELEMENTS)
-        .flatMap((enclosure) =>
+    fields["podcast:alternateenclosure"]
+        ?.flatMap((enclosure) =>
             findChildren(enclosure, "podcast:source").map((source) =>
                 readFile(enclosure, resolveUrl(getAttribute(source, "uri"), baseUrl)),
             ),
         )
-        .filter((file) => file.url);
+        .filter((file) => file.url) ?? NO_ELEMENTS;
 
 const findAudio = (fields, enclosures, mediaFiles, link, baseUrl) =>
     selectAudio(enclosures) ??
@@ -61,7 +61,7 @@ const readChapters = (element) => {
 /** Adds to `fields` the Media RSS elements that are nested in the field `containerName`. */
 const mergeNestedFields = (fields, containerName) => {
     if (!fields[containerName]) return;
-    const nestedFields = groupChildren({ children: fields[containerName].flatMap((element) => element.children) });
+    const nestedFields = groupByName(fields[containerName].flatMap((element) => element.children));
     for (const name in nestedFields) {
         if (name.startsWith("media:")) fields[name] = (fields[name] ?? NO_ELEMENTS).concat(nestedFields[name]);
     }
@@ -69,7 +69,7 @@ const mergeNestedFields = (fields, containerName) => {
 
 /** Returns the child elements of an item by name. Media RSS allows each of its elements at three levels. */
 export const groupItemFields = (item) => {
-    const fields = groupChildren(item);
+    const fields = groupByName(item.children);
     mergeNestedFields(fields, "media:group");
     mergeNestedFields(fields, "media:content");
     return fields;
@@ -78,16 +78,19 @@ export const groupItemFields = (item) => {
 /** Returns the enclosure, duration, image and chapter fields of an item. */
 export const readItemMedia = (fields, link, baseUrl) => {
     const enclosures = readEnclosures(fields, baseUrl);
-    const mediaFiles = readFiles(fields["media:content"] ?? NO_ELEMENTS, baseUrl);
+    const mediaFiles = readFiles(fields["media:content"], baseUrl);
     const audio = findAudio(fields, enclosures, mediaFiles, link, baseUrl);
+    const { enclosureUrl, enclosureBytes, audioUrl } = getEnclosureFields(audio, enclosures);
     return {
-        ...getEnclosureFields(audio, enclosures),
+        enclosureUrl,
+        enclosureBytes,
+        audioUrl,
         durationSec: findDuration(fields, audio, mediaFiles),
         imageUrl:
             findValue(fields, IMAGE_FIELDS, readUrl, baseUrl) ??
             selectImage(mediaFiles.concat(enclosures))?.url ??
             null,
-        chaptersUrl: findValue(fields, ["podcast:chapters"], readUrl, baseUrl),
-        chapters: findValue(fields, ["psc:chapters"], readChapters),
+        chaptersUrl: findFirst(fields["podcast:chapters"], readUrl, baseUrl),
+        chapters: findFirst(fields["psc:chapters"], readChapters),
     };
 };

@@ -1,3 +1,4 @@
+import { mapInSteps } from "../../xml/runSteps";
 import { getEnclosureFields, selectAudio, selectImage } from "./media";
 import { parseDate } from "./parseDate";
 import { parseDuration } from "./parseDuration";
@@ -54,18 +55,14 @@ const readItem = (item, baseUrl, defaultAuthor) => {
 const isJsonFeed = (document) =>
     /jsonfeed\.org/.test(getString(document?.version)) || (Array.isArray(document?.items) && getString(document.title));
 
-/** Returns the JSON Feed in `text`, with each item's own `id`, or null. This generator pauses after each item. */
+/** Returns the JSON Feed in `text`, with each item's own `id`, or null. This generator pauses between items. */
 export function* readJsonFeed(text, url) {
     const document = parseJson(text);
     if (!isJsonFeed(document)) return null;
     const siteUrl = getUrl(document.home_page_url, url);
     const baseUrl = selectBaseUrl(url, siteUrl);
     const author = getAuthorName(document);
-    const items = [];
-    for (const item of getObjects(document.items)) {
-        items.push(readItem(item, baseUrl, author));
-        yield;
-    }
+    const items = yield* mapInSteps(getObjects(document.items), (item) => readItem(item, baseUrl, author));
     return {
         title: getPlainText(document.title),
         siteUrl,

@@ -1,7 +1,8 @@
-import { getAttribute, getLocalName, groupChildren, hasChildElements } from "../../xml/elements";
+import { getAttribute, getLocalName, groupByName } from "../../xml/elements";
 import { parseXml } from "../../xml/parseXml";
+import { mapInSteps } from "../../xml/runSteps";
 import { ATOM_ADAPTER } from "./atomAdapter";
-import { findValue, readDate, readPersonName, readPlainText, readUrl, readXmlBase } from "./fields";
+import { findFirst, findValue, readDate, readPersonName, readPlainText, readUrl, readXmlBase } from "./fields";
 import { readBody } from "./readBody";
 import { groupItemFields, readItemMedia } from "./readItemMedia";
 import { selectBaseUrl } from "./resolveUrl";
@@ -20,9 +21,10 @@ const readItem = (element, adapter, feed) => {
     const xmlBase = readXmlBase(element, feed.baseUrl) ?? feed.xmlBase;
     const baseUrl = xmlBase ?? feed.baseUrl;
     const link = adapter.findItemLink(element, fields, baseUrl);
-    const originalLink = findValue(fields, ["feedburner:origlink"], readUrl, baseUrl);
+    const originalLink = findFirst(fields["feedburner:origlink"], readUrl, baseUrl);
     const body = readBody(fields, baseUrl);
     return {
+        ...readItemMedia(fields, link, baseUrl),
         id: adapter.findItemGuid(element, fields),
         title: findValue(fields, adapter.itemFields.title, readPlainText),
         link,
@@ -31,7 +33,6 @@ const readItem = (element, adapter, feed) => {
         publishedAt: findValue(fields, adapter.itemFields.date, readDate),
         excerptHtml: body.html,
         baseUrl: body.baseUrl ?? xmlBase ?? originalLink ?? link ?? baseUrl,
-        ...readItemMedia(fields, link, baseUrl),
     };
 };
 
@@ -42,8 +43,8 @@ export function* readXmlFeed(text, url) {
     if (!adapter) return null;
     const channel = adapter.findChannel(root);
     // An item that is still open at the end of a truncated download may lack its guid or enclosure.
-    const itemElements = adapter.findItems(root).filter((element) => element.isClosed && hasChildElements(element));
-    const fields = groupChildren(channel ?? root);
+    const itemElements = adapter.findItems(root).filter((element) => element.isClosed && element.children.length > 0);
+    const fields = groupByName((channel ?? root).children);
     const title = findValue(fields, adapter.feedFields.title, readPlainText);
     const isEmptyFeed = channel?.isClosed && (channel !== root || title !== null || root.attributes.xmlns);
     if (itemElements.length === 0 && !isEmptyFeed) return null;
@@ -53,12 +54,9 @@ export function* readXmlFeed(text, url) {
     const siteUrl = adapter.findSiteUrl(fields, xmlBase ?? url);
     const baseUrl = xmlBase ?? selectBaseUrl(url, siteUrl);
     // Atom entries inherit the feed's author.
-    const defaultAuthor = findValue(fields, ["atom:author"], readPersonName);
-    const items = [];
-    for (const element of itemElements) {
-        items.push(readItem(element, adapter, { baseUrl, xmlBase, defaultAuthor }));
-        yield;
-    }
+    const defaultAuthor = findFirst(fields["atom:author"], readPersonName);
+    const feed = { baseUrl, xmlBase, defaultAuthor };
+    const items = yield* mapInSteps(itemElements, (element) => readItem(element, adapter, feed));
     return {
         title,
         siteUrl,
@@ -67,7 +65,7 @@ export function* readXmlFeed(text, url) {
         author: findValue(fields, adapter.feedFields.author, readPersonName),
         language:
             findValue(fields, adapter.feedFields.language, readPlainText) ?? (getAttribute(root, "xml:lang") || null),
-        newFeedUrl: findValue(fields, ["itunes:new-feed-url"], readUrl, null),
+        newFeedUrl: findFirst(fields["itunes:new-feed-url"], readUrl, null),
         items,
     };
 }

@@ -1,4 +1,4 @@
-const ABSOLUTE_URL_PATTERN = /^https?:\/\/[^\s/?#]+(?:[/?#][^\t\n\r]*)?$/;
+const ABSOLUTE_URL_PATTERN = /^https?:\/\/[^\s/?#]+(?:[/?#]|$)/;
 const SUBSCRIPTION_SCHEME_PATTERN = /^(?:feed|itpc|pcast|podcast|rss):(?:\/\/)?(https?:\/\/)?/i;
 const WEB_PROTOCOLS = new Set(["http:", "https:"]);
 
@@ -6,7 +6,7 @@ const WEB_PROTOCOLS = new Set(["http:", "https:"]);
 export const resolveUrl = (url, baseUrl) => {
     if (!url) return null;
     // URL is implemented in JavaScript on a phone, so the common case avoids it.
-    if (ABSOLUTE_URL_PATTERN.test(url)) return url;
+    if (ABSOLUTE_URL_PATTERN.test(url) && !url.includes("\n")) return url;
     try {
         const { protocol, href } = new URL(/^www\./i.test(url) ? `https://${url}` : url, baseUrl ?? undefined);
         return WEB_PROTOCOLS.has(protocol) ? href : null;

@@ -1,5 +1,5 @@
 import { findChild, findDescendants, getAttribute, getText } from "../../xml/elements";
-import { findAlternateUrl, findValue, readUrl } from "./fields";
+import { findAlternateUrl, findFirst, readUrl } from "./fields";
 import { resolveUrl } from "./resolveUrl";
 
 const PERMALINK_PATTERN = /^https?:\/\//i;
@@ -10,8 +10,7 @@ const readPermalink = (guid) => {
     return isPermalink ? resolveUrl(text) : null;
 };
 
-const findLink = (fields, baseUrl) =>
-    findValue(fields, ["link"], readUrl, baseUrl) ?? findAlternateUrl(fields, baseUrl);
+const findLink = (fields, baseUrl) => findFirst(fields.link, readUrl, baseUrl) ?? findAlternateUrl(fields, baseUrl);
 
 /** Describes RSS 0.9 to 2.0 for `readXmlFeed`. Each list of field names is in order of preference. */
 export const RSS_ADAPTER = {
@@ -52,8 +51,8 @@ export const RSS_ADAPTER = {
     findSiteUrl: findLink,
     findItemLink: (item, fields, baseUrl) =>
         findLink(fields, baseUrl) ??
-        findValue(fields, ["guid"], readPermalink) ??
+        findFirst(fields.guid, readPermalink) ??
         resolveUrl(getAttribute(item, "rdf:about")),
     findItemGuid: (item, fields) =>
-        findValue(fields, ["guid", "atom:id"], getText) ?? (getAttribute(item, "rdf:about") || null),
+        findFirst(fields.guid ?? fields["atom:id"], getText) ?? (getAttribute(item, "rdf:about") || null),
 };

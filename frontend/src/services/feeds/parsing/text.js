@@ -1,6 +1,7 @@
-import { decodeHTML, decodeHTMLStrict } from "entities/decode";
+import { decodeHTML } from "entities/decode";
 
 import { escapeHtmlText } from "../../content/escapeHtml";
+import { decodeEntities } from "../../xml/elements";
 import { normalizeText } from "../../xml/normalizeText";
 
 const INLINE_TAG_NAMES = "a|abbr|b|big|cite|code|del|em|font|i|ins|kbd|mark|q|s|small|span|strike|strong|sub|sup|tt|u";
@@ -17,28 +18,31 @@ const unwrapCdata = (text) => (text.startsWith("<![") ? text.replace(CDATA_WRAPP
 
 const removeTags = (html) => html.replace(TAG_PATTERN, (_, name) => (INLINE_TAG_NAME_PATTERN.test(name) ? "" : " "));
 
-export const containsMarkup = (text) => BODY_MARKUP_PATTERN.test(text);
+export const containsMarkup = (text) => text.includes("<") && BODY_MARKUP_PATTERN.test(text);
 
 /** Converts a title, name or description to one line of plain text. Feeds do not say reliably whether it is HTML. */
 export const convertToPlainText = (rawText) => {
+    if (!rawText.includes("<")) return normalizeText(decodeEntities(rawText));
     const text = unwrapCdata(rawText);
-    return normalizeText(decodeHTMLStrict(MARKUP_PATTERN.test(text) ? removeTags(text) : text));
+    return normalizeText(decodeEntities(MARKUP_PATTERN.test(text) ? removeTags(text) : text));
 };
 
 /** Converts a string that is known to be HTML to one line of plain text. */
 export const convertHtmlToPlainText = (html) => normalizeText(decodeHTML(removeTags(html)));
 
+const convertLineBreaks = (whitespace) => (whitespace.includes("\n", 1) ? "</p><p>" : "<br>");
+
 /** Converts plain text to HTML with the same paragraphs and line breaks. */
 export const convertTextToHtml = (text) => {
     if (!text) return "";
-    const html = escapeHtmlText(text).replace(/\n\s*/g, (gap) => (gap.includes("\n", 1) ? "</p><p>" : "<br>"));
-    return `<p>${html}</p>`;
+    const html = escapeHtmlText(text);
+    return `<p>${html.includes("\n") ? html.replace(/\n\s*/g, convertLineBreaks) : html}</p>`;
 };
 
 /** Converts a body to HTML. It may be HTML, HTML that was escaped twice, or plain text with entities. */
 export const convertBodyToHtml = (rawBody) => {
     const body = unwrapCdata(rawBody);
     if (containsMarkup(body)) return body;
-    const text = decodeHTMLStrict(body);
+    const text = decodeEntities(body);
     return ESCAPED_MARKUP_PATTERN.test(body) && containsMarkup(text) ? text : convertTextToHtml(text);
 };
