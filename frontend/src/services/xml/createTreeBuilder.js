@@ -7,13 +7,13 @@ import { createNamespaceScope, extendNamespaceScope, resolveElementName } from "
 const NO_ATTRIBUTES = Object.freeze({});
 const NO_CHILDREN = Object.freeze([]);
 
-/** Changes the names in `attributes` to lower case, and returns the namespace declarations among them, or null. */
+/** Changes the names in `attributes` to lower case, and returns the namespace declarations among them as text. */
 const normalizeAttributes = (attributes) => {
-    let declarations = null;
+    let declarations = "";
     for (const rawName in attributes) {
         const name = rawName.toLowerCase();
         if (name !== rawName) attributes[name] = attributes[rawName];
-        if (name.startsWith("xmlns")) (declarations ??= []).push([name, attributes[name]]);
+        if (name.startsWith("xmlns")) declarations += ` ${name}=${attributes[name]}`;
     }
     return declarations;
 };
@@ -36,10 +36,10 @@ export const createTreeBuilder = () => {
     const openElement = (tagName, attributes = NO_ATTRIBUTES) => {
         assertWithinLimits(++depth, ++elementCount);
         const parent = current;
-        const declarations = attributes === NO_ATTRIBUTES ? null : normalizeAttributes(attributes);
+        const declarations = attributes === NO_ATTRIBUTES ? "" : normalizeAttributes(attributes);
         const scope =
             declarations || depth === 1
-                ? extendNamespaceScope(parent.scope, tagName, declarations ?? [])
+                ? extendNamespaceScope(parent.scope, tagName, attributes, declarations)
                 : parent.scope;
         current = {
             name: scope.names.get(tagName) ?? resolveElementName(scope, tagName),

@@ -32,18 +32,34 @@ const UNKNOWN_PREFIX = "unknown";
 
 const getCanonicalPrefix = (uri) => CANONICAL_PREFIXES.find(([, pattern]) => pattern.test(uri))?.[0] ?? UNKNOWN_PREFIX;
 
-/** `prefixes` maps declared to canonical prefixes; the key "" is the default namespace. `names` is a cache. */
-export const createNamespaceScope = (parent = null, prefixes = new Map()) => ({ parent, prefixes, names: new Map() });
+/**
+ * `prefixes` maps declared to canonical prefixes; the key "" is the default namespace. `names` and `innerScopes` are
+ * caches, since feeds repeat the same tags and declarations in every item.
+ */
+export const createNamespaceScope = (parent = null, prefixes = new Map()) => ({
+    parent,
+    prefixes,
+    names: new Map(),
+    innerScopes: new Map(),
+});
 
-/** Returns the scope inside an element. `declarations` holds its [attribute name, URI] pairs. */
-export const extendNamespaceScope = (scope, tagName, declarations) => {
+const readPrefixes = (tagName, attributes) => {
     const prefixes = new Map();
-    for (const [attributeName, uri] of declarations) {
-        if (uri.trim()) prefixes.set(attributeName.slice("xmlns:".length), getCanonicalPrefix(uri.trim()));
+    for (const [name, uri] of Object.entries(attributes)) {
+        const isDeclaration = (name === "xmlns" || name.startsWith("xmlns:")) && uri.trim();
+        if (isDeclaration) prefixes.set(name.slice("xmlns:".length), getCanonicalPrefix(uri.trim()));
     }
     const containerPrefix = DEFAULT_PREFIX_BY_CONTAINER.get(tagName.toLowerCase().split(":").pop());
     if (containerPrefix !== undefined) prefixes.set("", containerPrefix);
-    return prefixes.size > 0 ? createNamespaceScope(scope, prefixes) : scope;
+    return prefixes;
+};
+
+/** Returns the scope inside an element. `declarations` is the text of its xmlns attributes, and is the cache key. */
+export const extendNamespaceScope = (scope, tagName, attributes, declarations) => {
+    const key = `${tagName}${declarations}`;
+    if (!scope.innerScopes.has(key))
+        scope.innerScopes.set(key, createNamespaceScope(scope, readPrefixes(tagName, attributes)));
+    return scope.innerScopes.get(key);
 };
 
 /** An undeclared prefix stands for itself, because feeds use conventional prefixes without declaring them. */

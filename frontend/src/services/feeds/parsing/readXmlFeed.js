@@ -23,8 +23,8 @@ const readItem = (element, adapter, feed) => {
     const link = adapter.findItemLink(element, fields, baseUrl);
     const originalLink = findFirst(fields["feedburner:origlink"], readUrl, baseUrl);
     const body = readBody(fields, baseUrl);
+    const media = readItemMedia(fields, link, baseUrl);
     return {
-        ...readItemMedia(fields, link, baseUrl),
         id: adapter.findItemGuid(element, fields),
         title: findValue(fields, adapter.itemFields.title, readPlainText),
         link,
@@ -33,6 +33,13 @@ const readItem = (element, adapter, feed) => {
         publishedAt: findValue(fields, adapter.itemFields.date, readDate),
         excerptHtml: body.html,
         baseUrl: body.baseUrl ?? xmlBase ?? originalLink ?? link ?? baseUrl,
+        enclosureUrl: media.enclosureUrl,
+        enclosureBytes: media.enclosureBytes,
+        audioUrl: media.audioUrl,
+        durationSec: media.durationSec,
+        imageUrl: media.imageUrl,
+        chaptersUrl: media.chaptersUrl,
+        chapters: media.chapters,
     };
 };
 
