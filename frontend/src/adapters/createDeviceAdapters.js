@@ -49,7 +49,11 @@ export const createDeviceAdapters = () => {
         sharing: createSharing(cacheStorage),
         documentPicker,
         notifier,
-        config: { appVersion: Constants.expoConfig.version, syncServerUrl: Constants.expoConfig.extra.syncServerUrl },
+        config: {
+            appVersion: Constants.expoConfig.version,
+            syncServerUrl: Constants.expoConfig.extra.syncServerUrl,
+            isDevelopment: __DEV__,
+        },
         loadFontData,
         Image,
         WebView,

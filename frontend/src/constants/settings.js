@@ -14,6 +14,11 @@ export const DEFAULT_SETTINGS = {
     deleteDownloadWhenPlayed: true,
     syncEnabled: false,
     lastSyncAt: null,
+    // Null follows the address of the build.
+    syncServerUrl: null,
+    syncCursor: null,
+    syncClockOffsetMs: 0,
+    wasSyncDataDeleted: false,
     collapsedCategoryIds: [],
     listOptionsByScope: {},
     areFiltersApplied: true,

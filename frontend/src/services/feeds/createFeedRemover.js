@@ -8,8 +8,9 @@ export const createFeedRemover = ({ library, credentials, textIndex }) => {
             const feed = feeds.get(feedId);
             if (feed?.isSubscribed) return;
             for (const item of items.getPartition(feedId)) {
-                if (!item.saved) items.remove(item.key);
+                // Sync identifies a queue entry by its item, so the entry is removed first.
                 if (!item.saved || origin) queue.remove(item.key, origin);
+                if (!item.saved) items.remove(item.key);
             }
             droppedIds.remove(feedId);
             if (feed?.hasCredentials) await credentials.setCredentials(feedId, null);

@@ -23,7 +23,8 @@ export const createSubscriptions = (dependencies) => {
     /** The normalized URL, with a "#" appended for each other feed that was first subscribed at the same one. */
     const createSyncKey = (url) => {
         let syncKey = normalizeFeedUrl(url);
-        while (feeds.getAll().some((feed) => feed.syncKey === syncKey)) syncKey += "#";
+        const usesSyncKey = (feed) => feed.syncKey === syncKey || feed.syncAliases?.includes(syncKey);
+        while (feeds.getAll().some(usesSyncKey)) syncKey += "#";
         return syncKey;
     };
 

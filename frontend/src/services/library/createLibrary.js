@@ -71,6 +71,9 @@ export const createLibrary = (adapters) => {
         articleFiles,
         statusStore: database.statusStore,
         defineTable,
+        /** Defines a table that start-up does not load. Its owner calls `loadTable` before the first edit. */
+        defineOnDemandTable: database.defineTable,
+        loadTable: database.loadTable,
         open,
         loadDeferredTables: () => loadTables(deferredTables),
         markItemsReady,

@@ -20,6 +20,8 @@ export const createFeedRecord = (fields) => ({
     introSkipSec: 0,
     sortIndex: 0,
     hasCredentials: false,
+    // The sync keys of the feeds that sync has merged into this one.
+    syncAliases: [],
     // False for a deleted feed, whose record stays as the source of its saved items.
     isSubscribed: true,
     // True from an increase of the keep limit until the next fetch, which then also stores older items.
