@@ -18,7 +18,16 @@ const terminateScript = (script) => `${script}\n;true;`;
  * Shows `html` and never navigates away from it. If the system ends the web content process, `html` is loaded again and
  * `injectedScript` runs again; changes made through `injectScript` are lost.
  */
-export const WebView = ({ ref, html, injectedScript = "", onMessage, onOpenLink, style, accessibilityLabel }) => {
+export const WebView = ({
+    ref,
+    html,
+    injectedScript = "",
+    onMessage,
+    onOpenLink,
+    isScrollEnabled = true,
+    style,
+    accessibilityLabel,
+}) => {
     const nativeRef = useRef(null);
     const [instanceKey, setInstanceKey] = useState(0);
     const recreateView = () => setInstanceKey((key) => key + 1);
@@ -62,6 +71,9 @@ export const WebView = ({ ref, html, injectedScript = "", onMessage, onOpenLink,
             setSupportMultipleWindows={false}
             allowsLinkPreview={false}
             dataDetectorTypes={["none"]}
+            scrollEnabled={isScrollEnabled}
+            // Documents apply the system text scale themselves, which Android would otherwise apply again.
+            textZoom={100}
             decelerationRate={0.998}
             style={[BASE_STYLE, style]}
             accessibilityLabel={accessibilityLabel}

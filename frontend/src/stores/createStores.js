@@ -1,7 +1,9 @@
 import { DEFAULT_SETTINGS } from "../constants/settings";
 import { createDerivedStore, createRevisionStore, filterChanges } from "./createDerivedStore";
 import { createFeedStore } from "./createFeedStore";
+import { createListeningStores } from "./createListeningStores";
 import { createSyncStore } from "./createSyncStore";
+import { createReadingListStore } from "./readingListStore";
 import { createToastStore } from "./toastStore";
 
 const createFieldChangeTest =
@@ -34,7 +36,9 @@ export const createStores = (services) => {
             filterChanges(library.items, createFieldChangeTest(["key", "filterIds", "savedAt"])),
             filterChanges(library.feeds, createFieldChangeTest(["isSubscribed", "muted", "categoryId"])),
         ]),
+        ...createListeningStores(services),
         toast: createToastStore(),
+        readingList: createReadingListStore(),
         sync: createSyncStore(services),
         refreshProgress: services.refresh.progressStore,
         filterProgress: services.filters.progressStore,
