@@ -14,6 +14,8 @@ const ES_MODULE_PACKAGES = [
     "encoding-sniffer",
     "entities",
     "parse5",
+    "fast-check",
+    "pure-rand",
     "htmlparser2",
     "domhandler",
     "domelementtype",
@@ -28,6 +30,8 @@ const createPlatformProject = (platform) => ({
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     testMatch: ["<rootDir>/**/__tests__/**/*.test.js"],
+    // The config plugin tests generate both native projects, so one preset runs them.
+    testPathIgnorePatterns: ["/node_modules/", ...(platform === "ios" ? [] : ["<rootDir>/plugins/"])],
     setupFiles: ["<rootDir>/dev/testing/mockNativeModules.js"],
     transform: {
         // The preset looks for a Babel configuration in the working directory, which is the repository root.

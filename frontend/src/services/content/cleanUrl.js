@@ -6,6 +6,8 @@ import {
     TRACKING_PARAMETERS,
 } from "../../constants/trackers";
 
+// Servers commonly reject longer URLs.
+const MAX_URL_LENGTH = 8192;
 // Matches URLs that need no normalization. They bypass `URL`, which is slow on a phone.
 const NORMALIZED_URL_PATTERN = /^https?:\/\/[a-z0-9.-]+\/[\w!#$%&()*+,./:;=?@~-]*$/;
 const ALLOWED_PROTOCOLS = new Set(["http:", "https:", "mailto:"]);
@@ -22,7 +24,7 @@ const parseUrl = (url, baseUrl) => {
 /** Returns `url` as an absolute http, https or mailto URL without credentials, or null. */
 export const resolveSafeUrl = (url, baseUrl) => {
     const trimmedUrl = url?.trim();
-    if (!trimmedUrl) return null;
+    if (!trimmedUrl || trimmedUrl.length > MAX_URL_LENGTH) return null;
     if (NORMALIZED_URL_PATTERN.test(trimmedUrl) && !trimmedUrl.includes("/.")) return trimmedUrl;
     const parsedUrl =
         (baseUrl && parseUrl(trimmedUrl, baseUrl)) ||

@@ -2,20 +2,22 @@ import { createAppError } from "../../utils/createAppError";
 import { createYielder } from "../../utils/createYielder";
 import { resolveSafeUrl } from "./cleanUrl";
 import { decodeText } from "./decodeText";
+import { assembleArticle } from "./extraction/assembleArticle";
 import { cleanArticle } from "./extraction/cleanArticle";
 import { findArticleNode } from "./extraction/findArticleNode";
-import { findHeadline } from "./extraction/findHeadline";
+import { createTitleScorer, findHeadline } from "./extraction/findHeadline";
+import { findLeadNodes } from "./extraction/findLeadNodes";
+import { isAccessNotice } from "./extraction/isAccessNotice";
 import { measurePage } from "./extraction/measurePage";
-import { ACCESS_NOTICE_PATTERN } from "./extraction/rules";
 import { parseHtmlPage } from "./html/parseHtml";
 import { sanitizeTree } from "./html/sanitizeTree";
-import { getVisibleText } from "./html/tree";
 
 export const MAX_PAGE_BYTES = 10 * 1024 * 1024;
 
 /**
  * Extracts the article of a web page as sanitized HTML, without its headline. Returns null when the page holds no
- * article, as on a paywall or consent page. Throws "too-large" or "too-deep" past the limits.
+ * article, as on a paywall or consent page. Throws "too-large" or "too-deep" past the limits. The result is
+ * `{ html, trackerCount }`; `trackerCount` counts the trackers removed from the article, as in `sanitizeHtml`.
  */
 export const extractArticle = async ({ bytes, url, contentType }) => {
     if (bytes.length > MAX_PAGE_BYTES) {
@@ -24,15 +26,19 @@ export const extractArticle = async ({ bytes, url, contentType }) => {
         });
     }
     const yieldIfDue = createYielder();
-    const page = measurePage(await parseHtmlPage(decodeText(bytes, contentType), yieldIfDue));
+    const html = decodeText(bytes, contentType);
+    const { nodes, titles, baseHref } = measurePage(await parseHtmlPage(html, yieldIfDue), url);
     await yieldIfDue();
-    const headline = findHeadline(page);
-    const article = findArticleNode(page.nodes, headline);
+    const scoreTitle = createTitleScorer(titles);
+    const headline = findHeadline(nodes, scoreTitle);
+    const article = findArticleNode(nodes, headline);
     if (article === null) return null;
     await yieldIfDue();
-    cleanArticle(article, headline);
-    const text = getVisibleText(article);
-    if (text.length < 800 && ACCESS_NOTICE_PATTERN.test(text)) return null;
+    const text = cleanArticle(article, headline, scoreTitle);
+    if (text === "" || isAccessNotice({ text, article, nodes, html })) return null;
     await yieldIfDue();
-    return { html: sanitizeTree(article, resolveSafeUrl(page.baseHref, url) ?? url).html };
+    const baseUrl = resolveSafeUrl(baseHref, url) ?? url;
+    const leadNodes = findLeadNodes({ nodes, headline, article, text });
+    const sanitized = sanitizeTree(assembleArticle([...leadNodes, article]), baseUrl);
+    return { html: sanitized.html, trackerCount: sanitized.trackerCount };
 };

@@ -1,15 +1,7 @@
-import { inspectImage, isImage } from "./html/images";
+import { inspectImage, isIcon, isImage } from "./html/images";
 import { parseHtml } from "./html/parseHtml";
 import { NON_TEXT_TAGS } from "./html/tags";
 import { collapseWhiteSpace, getVisibleText, isHidden } from "./html/tree";
-
-const MIN_THUMBNAIL_SIZE = 64;
-const ICON_PATTERN = /emoji|smil(?:ey|ies)|avatar/i;
-
-const isIcon = ({ attributes }) =>
-    parseInt(attributes.height, 10) < MIN_THUMBNAIL_SIZE ||
-    parseInt(attributes.width, 10) < MIN_THUMBNAIL_SIZE ||
-    ICON_PATTERN.test(`${attributes.class} ${attributes.src?.startsWith("data:") ? "" : attributes.src}`);
 
 const findThumbnailUrl = (element, baseUrl) => {
     for (const child of element.children) {

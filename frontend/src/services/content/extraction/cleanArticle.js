@@ -1,33 +1,27 @@
-import { getVisibleText } from "../html/tree";
+import { createNameSet } from "../html/tags";
+import { collectLines } from "./collectLines";
+import { markBoilerplate } from "./markBoilerplate";
+import { Hint } from "./markupRules";
 import { isMeasured } from "./measurePage";
-import { CROSS_REFERENCE_PATTERN, FURNITURE_TEXT_PATTERN, Hint } from "./rules";
+import { removeBoilerplateLines } from "./removeBoilerplateLines";
 
-const getLinkDensity = (node) => node.linkLength / (node.textLength || 1);
+const GENERIC_TAGS = createNameSet("div p span");
 
-const REMOVAL_RULES = [
-    (node, { headline }) => node === headline,
-    (node) => node.hint === Hint.FOREIGN,
-    (node, { article }) => node.hint === Hint.FURNITURE && node.prose < article.prose * 0.4,
-    (node) => ["div", "section", "ul", "article"].includes(node.name) && getLinkDensity(node) > 0.6,
-    (node) =>
-        node.isBlock &&
-        node.textLength < 60 &&
-        node.mediaCount === 0 &&
-        FURNITURE_TEXT_PATTERN.test(getVisibleText(node)),
-    (node) =>
-        node.isBlock &&
-        node.textLength < 250 &&
-        node.linkLength > 0 &&
-        CROSS_REFERENCE_PATTERN.test(getVisibleText(node)),
-];
-
-const removeBoilerplate = (node, context) => {
-    node.children = node.children.filter(
-        (child) => !isMeasured(child) || !REMOVAL_RULES.some((rule) => rule(child, context)),
-    );
-    for (const child of node.children) if (isMeasured(child) && child.name !== "pre") removeBoilerplate(child, context);
+/** Drops the nodes marked as removed, and gives captions the element that the reader styles. */
+const applyMarks = (node, isInTextBlock) => {
+    node.children = node.children.filter((child) => !child.isRemoved);
+    for (const child of node.children) {
+        if (!isMeasured(child)) continue;
+        const isCaption = !isInTextBlock && child.hint === Hint.CAPTION && child.mediaCount === 0;
+        if (isCaption && GENERIC_TAGS.has(child.name)) child.name = "figcaption";
+        applyMarks(child, isInTextBlock || isCaption || child.name === "p");
+    }
 };
 
-export const cleanArticle = (article, headline) => {
-    removeBoilerplate(article, { article, headline });
+/** Removes everything but content from `article`, in place, and returns the text that is left. */
+export const cleanArticle = (article, headline, scoreTitle) => {
+    markBoilerplate(article);
+    const lines = removeBoilerplateLines(collectLines(article), headline, scoreTitle);
+    applyMarks(article, false);
+    return lines.map((line) => line.text).join(" ");
 };

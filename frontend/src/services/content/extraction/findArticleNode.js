@@ -1,16 +1,30 @@
-import { createNameSet } from "../html/tags";
-import { isMeasured } from "./measurePage";
-import { Hint } from "./rules";
+import { createNameSet, HEADING_TAGS } from "../html/tags";
+import { getVisibleText } from "../html/tree";
+import { containsNode, getLinkDensity, isBoilerplate, isMeasured } from "./measurePage";
+import { Hint } from "./markupRules";
+import { TRAILER_HEADING_PATTERN } from "./wordingRules";
 
 // The share of a container's score that its parent receives. Prose counts most for the element that holds it directly.
 const PARENT_SHARE = 0.5;
-const HINT_WEIGHTS = { [Hint.NONE]: 1, [Hint.BODY]: 1.5, [Hint.FURNITURE]: 0.5, [Hint.FOREIGN]: 0.15 };
-const BEFORE_HEADLINE_WEIGHT = 0.5;
+const HINT_WEIGHTS = {
+    [Hint.NONE]: 1,
+    [Hint.BODY]: 1.5,
+    [Hint.CAPTION]: 0.5,
+    [Hint.FURNITURE]: 0.5,
+    [Hint.FOREIGN]: 0.15,
+};
+const BEFORE_HEADLINE_WEIGHT = 0.4;
+// A node's weight halves when this much other prose lies between the headline and it.
+const HALF_WEIGHT_PROSE = 2000;
+const MIN_DISTANCE_WEIGHT = 0.4;
+// An <article> around the headline with this much prose is more than a header, so nodes outside it lose weight.
+const MIN_ARTICLE_PROSE = 400;
+const OUTSIDE_ARTICLE_WEIGHT = 0.4;
 // An ancestor replaces the candidate when it adds this share of the candidate's prose, net of its links.
-const MIN_ANCESTOR_GAIN = 0.25;
+const MIN_ANCESTOR_GAIN = 0.3;
+const CONTINUATION_BONUS = 2;
+const MAX_TRAILER_HEADING_LENGTH = 150;
 const TEXT_FLOW_TAGS = createNameSet("p pre blockquote ul ol li dl dd dt table tbody tr");
-
-const isBoilerplate = (node) => node.hint === Hint.FURNITURE || node.hint === Hint.FOREIGN;
 
 /** Returns how much prose each node holds closely, indexed like `nodes`. */
 const computeScores = (nodes) => {
@@ -24,29 +38,50 @@ const computeScores = (nodes) => {
     return scores;
 };
 
+const findEnclosingArticle = (node) => (!node || node.name === "article" ? node : findEnclosingArticle(node.parent));
+
 /** Returns the weight that each node inherits from its worst hinted ancestor, indexed like `nodes`. */
-const computeContextWeights = (nodes, headline) => {
-    const headlineAncestors = new Set();
-    for (let node = headline; node; node = node.parent) headlineAncestors.add(node);
-    const weights = [1];
-    for (let index = 1; index < nodes.length; index++) {
-        const node = nodes[index];
-        const weight = headlineAncestors.has(node) ? 1 : HINT_WEIGHTS[node.hint];
-        weights.push(Math.min(weight, weights[node.parent.index]));
+const computeHintWeights = (nodes, headline) => {
+    const weights = [];
+    for (const node of nodes) {
+        const weight = headline && containsNode(node, headline) ? 1 : HINT_WEIGHTS[node.hint];
+        weights.push(Math.min(weight, node.parent ? weights[node.parent.index] : 1));
     }
-    return weights.map((weight, index) =>
-        index < headline?.index && !headlineAncestors.has(nodes[index]) ? weight * BEFORE_HEADLINE_WEIGHT : weight,
-    );
+    return weights;
 };
+
+/** Returns how likely each node's position relative to the headline is for the body, indexed like `nodes`. */
+const computePositionWeights = (nodes, headline, hintWeights) => {
+    if (headline === null) return nodes.map(() => 1);
+    const headlineArticle = findEnclosingArticle(headline);
+    const hasArticle = headlineArticle?.prose >= MIN_ARTICLE_PROSE;
+    let skippedProse = 0;
+    return nodes.map((node) => {
+        const articleWeight = hasArticle && !containsNode(headlineArticle, node) ? OUTSIDE_ARTICLE_WEIGHT : 1;
+        if (node.index < headline.index) return containsNode(node, headline) ? articleWeight : BEFORE_HEADLINE_WEIGHT;
+        const distanceWeight = Math.max(MIN_DISTANCE_WEIGHT, 1 / (1 + skippedProse / HALF_WEIGHT_PROSE));
+        if (hintWeights[node.index] === 1) skippedProse += node.ownProse;
+        return distanceWeight * articleWeight;
+    });
+};
+
+/** A paragraph, list or quotation is never a whole article. */
+const getContainer = (node) => (TEXT_FLOW_TAGS.has(node.name) || !node.isBlock ? getContainer(node.parent) : node);
 
 const findDensestNode = (nodes, headline) => {
     const scores = computeScores(nodes);
-    const weights = computeContextWeights(nodes, headline);
+    const hintWeights = computeHintWeights(nodes, headline);
+    const positionWeights = computePositionWeights(nodes, headline, hintWeights);
     let best = { node: null, score: 0 };
     for (const node of nodes) {
-        if (scores[node.index] === 0 || node.name === "p") continue;
+        if (scores[node.index] === 0) continue;
         const bodyWeight = node.hint === Hint.BODY ? HINT_WEIGHTS[Hint.BODY] : 1;
-        const score = scores[node.index] * weights[node.index] * bodyWeight * (1 - node.linkLength / node.textLength);
+        const score =
+            scores[node.index] *
+            hintWeights[node.index] *
+            positionWeights[node.index] *
+            bodyWeight *
+            (1 - getLinkDensity(node));
         if (score >= best.score) best = { node, score };
     }
     return best.node;
@@ -54,6 +89,7 @@ const findDensestNode = (nodes, headline) => {
 
 /** Returns the prose of `node` less its link text, ignoring the parts that cleaning will remove. */
 const computeNetProse = (node, excludedChild) => {
+    if (node.hint === Hint.CAPTION || node.name === "figure") return 0;
     let netProse = node.ownProse - (node.ownProse > 0 ? 0 : node.ownLinkLength);
     for (const child of node.children) {
         if (child === excludedChild || !isMeasured(child) || isBoilerplate(child)) continue;
@@ -62,13 +98,23 @@ const computeNetProse = (node, excludedChild) => {
     return netProse;
 };
 
+/** Returns the prose of the siblings of `node` that continue it: paragraphs, and sections with the same markup. */
+const computeContinuationProse = (node) => {
+    const isSameSection = ({ name, attributes }) =>
+        name === node.name && attributes.class === node.attributes.class && (attributes.class || name === "section");
+    return node.parent.children
+        .filter((sibling) => sibling !== node && isMeasured(sibling) && !isBoilerplate(sibling))
+        .filter((sibling) => sibling.name === "p" || isSameSection(sibling))
+        .reduce((sum, sibling) => sum + Math.max(0, computeNetProse(sibling, null)), 0);
+};
+
 /** Widens `node` to the ancestor that holds the other parts of an article split into sections. */
 const expandToAncestor = (node) => {
     let best = node;
     let bestProse = computeNetProse(node, null);
     let gain = 0;
     for (let child = node; child.parent && child.name !== "article" && child.name !== "main"; child = child.parent) {
-        gain += computeNetProse(child.parent, child);
+        gain += computeNetProse(child.parent, child) + computeContinuationProse(child) * CONTINUATION_BONUS;
         if (gain > bestProse * MIN_ANCESTOR_GAIN) {
             best = child.parent;
             bestProse += gain;
@@ -78,11 +124,23 @@ const expandToAncestor = (node) => {
     return best;
 };
 
+/** Hints the outermost element that a heading such as "Comments" or "Related stories" opens. */
+const hintTrailerSections = (nodes) => {
+    for (const heading of nodes) {
+        if (!HEADING_TAGS.has(heading.name) || heading.textLength > MAX_TRAILER_HEADING_LENGTH) continue;
+        let section = heading;
+        while (section.parent && section.parent.firstTextChild === section) section = section.parent;
+        const isSection = section.parent !== null && section.textLength > heading.textLength;
+        if (isSection && TRAILER_HEADING_PATTERN.test(getVisibleText(heading))) section.hint = Hint.FOREIGN;
+    }
+};
+
 /** Returns the node that holds the article, or null when the page has no prose. */
 export const findArticleNode = (nodes, headline) => {
+    hintTrailerSections(nodes);
     const densestNode = findDensestNode(nodes, headline);
     if (densestNode === null) return null;
-    const articleNode = expandToAncestor(densestNode);
+    const articleNode = expandToAncestor(getContainer(densestNode));
     // Hints on the way down to the densest node are known to be wrong.
     for (let node = densestNode; node !== articleNode; node = node.parent) node.hint = Hint.BODY;
     return articleNode;

@@ -1,23 +1,51 @@
 import { getVisibleText } from "../html/tree";
+import { getLinkDensity } from "./measurePage";
 
 const MAX_HEADLINE_LENGTH = 300;
-const HEADLINE_RANKS = { h1: 3, h2: 2, h3: 1 };
+const MAX_TITLE_COUNT = 3;
+// A page's title often adds the name of the site to the headline, which may then be the smaller part.
+const MIN_TITLE_SIMILARITY = 1 / 3;
+const MIN_DISTINCTIVE_TITLE_LENGTH = 16;
+// A linked heading is more often the site's logo or a teaser.
+const LINK_PENALTY = 0.2;
+const HEADING_BONUSES = new Map([
+    ["h1", 0.3],
+    ["h2", 0.1],
+    ["h3", 0],
+]);
 
 const normalizeTitle = (title) => title.toLowerCase().replace(/[^\p{L}\p{N}]+/gu, "");
 
-/** Returns the heading that repeats most of the page's title, or null. */
-export const findHeadline = ({ nodes, titles }) => {
-    const normalizedTitles = titles.slice(0, 3).map((title) => normalizeTitle(title.slice(0, MAX_HEADLINE_LENGTH)));
+const computeSimilarity = (title, text) => {
+    if (title.includes(text)) return text.length / (title.length || 1);
+    return title.length >= MIN_DISTINCTIVE_TITLE_LENGTH && text.includes(title) ? title.length / text.length : 0;
+};
+
+/** Returns `scoreTitle(text)`: 1 when `text` is one of `titles`, 0 when it is unrelated, and else the shared part. */
+export const createTitleScorer = (titles) => {
+    const normalizedTitles = titles
+        .slice(0, MAX_TITLE_COUNT)
+        .map((title) => normalizeTitle(title.trim().slice(0, MAX_HEADLINE_LENGTH)));
+    return (text) => {
+        if (text.length > MAX_HEADLINE_LENGTH) return 0;
+        const normalizedText = normalizeTitle(text);
+        const similarity = Math.max(0, ...normalizedTitles.map((title) => computeSimilarity(title, normalizedText)));
+        return similarity > MIN_TITLE_SIMILARITY ? similarity : 0;
+    };
+};
+
+/** Returns the heading that best matches the page's title, else the page's only <h1>, else null. */
+export const findHeadline = (nodes, scoreTitle) => {
+    const headings = nodes.filter(
+        (node) => HEADING_BONUSES.has(node.name) && node.textLength > 0 && node.textLength <= MAX_HEADLINE_LENGTH,
+    );
     let best = { node: null, score: 0 };
-    for (const node of nodes) {
-        const rank = HEADLINE_RANKS[node.name];
-        if (!(rank > 0) || node.textLength === 0 || node.textLength > MAX_HEADLINE_LENGTH) continue;
-        const text = normalizeTitle(getVisibleText(node));
-        const isTitle = normalizedTitles.some(
-            (title) =>
-                (title.includes(text) && text.length > title.length / 3) || (title.length > 15 && text.includes(title)),
-        );
-        if (isTitle && text.length + rank > best.score) best = { node, score: text.length + rank };
+    for (const node of headings) {
+        const similarity = scoreTitle(getVisibleText(node));
+        const score = similarity + HEADING_BONUSES.get(node.name) - getLinkDensity(node) * LINK_PENALTY;
+        if (similarity > 0 && score > best.score) best = { node, score };
     }
-    return best.node;
+    if (best.node) return best.node;
+    const topHeadings = headings.filter((node) => node.name === "h1" && node.linkLength === 0);
+    return topHeadings.length === 1 ? topHeadings[0] : null;
 };

@@ -1,6 +1,9 @@
+import { HEADING_TAGS } from "../html/tags";
 import {
     BODY_NAME_PATTERN,
+    CAPTION_NAME_PATTERN,
     EMBEDDED_CONTENT_PATTERN,
+    FOOTNOTE_PATTERN,
     FOREIGN_NAME_PATTERN,
     FOREIGN_ROLES,
     FOREIGN_TAGS,
@@ -10,11 +13,12 @@ import {
     FURNITURE_WORDS,
     Hint,
     MODIFIER_CLASS_PATTERN,
-} from "./rules";
+    SHARE_URL_PATTERN,
+} from "./markupRules";
 
 // An id with more words is the slug of a heading, and its words are the author's.
 const MAX_ID_WORD_COUNT = 3;
-const HINT_PRECEDENCE = [Hint.FOREIGN, Hint.FURNITURE, Hint.BODY];
+const HINT_PRECEDENCE = [Hint.FOREIGN, Hint.FURNITURE, Hint.CAPTION, Hint.BODY];
 
 const splitWords = (name) => name.split(/[^a-zA-Z]+|(?<=[a-z])(?=[A-Z])/);
 
@@ -24,6 +28,7 @@ const classifyName = (name) => {
     if (FOREIGN_NAME_PATTERN.test(lowerCaseName)) return Hint.FOREIGN;
     if (FURNITURE_NAME_PATTERN.test(lowerCaseName)) return Hint.FURNITURE;
     if (splitWords(name).some((word) => FURNITURE_WORDS.has(word.toLowerCase()))) return Hint.FURNITURE;
+    if (CAPTION_NAME_PATTERN.test(lowerCaseName)) return Hint.CAPTION;
     return BODY_NAME_PATTERN.test(lowerCaseName) ? Hint.BODY : Hint.NONE;
 };
 
@@ -40,14 +45,19 @@ const classifyNames = (names, hintCache) => {
     return hint;
 };
 
+const isFurnitureLink = ({ href = "", rel = "" }) => rel.endsWith("tag") || SHARE_URL_PATTERN.test(href);
+
 /** Returns the `Hint` that the markup of `element` gives. */
 export const getHint = ({ name, attributes }, hintCache) => {
     const { class: className, id, role, itemprop } = attributes;
     if (name === "body" || name === "html") return Hint.NONE;
     if (itemprop?.includes("articleBody")) return Hint.BODY;
+    if (FOOTNOTE_PATTERN.test(role ?? className ?? "")) return Hint.NONE;
+    if (name === "a" && isFurnitureLink(attributes)) return Hint.FURNITURE;
+    if (name === "figcaption") return Hint.CAPTION;
     if (FOREIGN_TAGS.has(name) || FOREIGN_ROLES.has(role)) return Hint.FOREIGN;
     const classHint = className ? classifyNames(className, hintCache) : Hint.NONE;
-    const isNamedById = id && !/^h\d$/.test(name) && id.split(/[-_]+/).length <= MAX_ID_WORD_COUNT;
+    const isNamedById = id && !HEADING_TAGS.has(name) && id.split(/[-_]+/).length <= MAX_ID_WORD_COUNT;
     const idHint = isNamedById ? classifyNames(id, hintCache) : Hint.NONE;
     if (classHint === Hint.FOREIGN || idHint === Hint.FOREIGN) return Hint.FOREIGN;
     if (FURNITURE_TAGS.has(name) || FURNITURE_ITEM_PROPERTIES.has(itemprop)) return Hint.FURNITURE;

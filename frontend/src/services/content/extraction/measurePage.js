@@ -1,16 +1,32 @@
 import { isEmbed } from "../html/embeds";
 import { isImage } from "../html/images";
 import { BLOCK_TAGS, createNameSet, HEADING_TAGS, NON_TEXT_TAGS } from "../html/tags";
-import { collapseWhiteSpace, isHidden } from "../html/tree";
+import { collapseWhiteSpace, findElements, isHidden } from "../html/tree";
 import { getHint } from "./getHint";
-import { Hint } from "./rules";
+import { Hint } from "./markupRules";
 
 // Text up to this length is typical of labels and menus, and says nothing about where the article is.
 const LABEL_LENGTH = 30;
 // A Chinese, Japanese or Korean character says about as much as this many Latin letters.
 const IDEOGRAPH_WEIGHT = 2;
 const IDEOGRAPH_PATTERN = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
+const LINK_PENALTY = 1.5;
+// Verse, ingredients and table data are short too, so these elements score a little at any length.
+const SHORT_LINE_TAGS = createNameSet("p li td");
+const SHORT_LINE_WEIGHT = 0.2;
 const CODE_TAGS = createNameSet("pre code");
+
+const METADATA_TAGS = createNameSet("base meta title");
+// Kept as parsed, for the sanitizer.
+const LEAF_TAGS = createNameSet("br noscript source");
+
+const getSiteName = (url) => /^(?:https?:)?\/\/(?:www\.)?([^/?#:]+)/i.exec(url)?.[1].toLowerCase();
+
+const getLinkKind = ({ href }, page) => {
+    if (href === undefined) return null;
+    const siteName = getSiteName(href);
+    return siteName === undefined || siteName === page.siteName ? "internal" : "external";
+};
 
 const measureText = (text) => {
     const trimmedText = text.trim();
@@ -20,43 +36,75 @@ const measureText = (text) => {
 };
 
 /** Scores the text that lies directly in a block: long text with few links is prose. */
-const scoreProse = ({ name, ownTextLength, ownLinkLength }) =>
-    HEADING_TAGS.has(name) ? 0 : Math.max(0, ownTextLength - 1.5 * ownLinkLength - LABEL_LENGTH);
+const scoreProse = ({ name, ownTextLength, ownLinkLength }) => {
+    if (HEADING_TAGS.has(name)) return 0;
+    const length = Math.max(0, ownTextLength - LINK_PENALTY * ownLinkLength);
+    return Math.max(length - LABEL_LENGTH, SHORT_LINE_TAGS.has(name) ? length * SHORT_LINE_WEIGHT : 0);
+};
 
 const recordMetadata = ({ name, attributes, children }, page) => {
     if (name === "title") page.titles.push(children.join(""));
     else if (name === "base") page.baseHref ??= attributes.href;
-    else if (name === "meta" && attributes.content) {
-        const key = attributes.property ?? attributes.name;
-        if (key === "og:title") page.titles.push(attributes.content);
-        else if (key === "og:description" || key === "description") page.description ??= attributes.content;
-    }
+    else if (attributes.property === "og:title" && attributes.content) page.titles.push(attributes.content);
 };
 
 const createNode = (element, parent, page) => {
-    // Some frameworks wrap the whole page in a form.
-    const name = element.name === "form" ? "div" : element.name;
+    const { name, attributes } = element;
     const isInCode = parent !== null && (parent.isInCode || CODE_TAGS.has(parent.name));
-    const isSmallForm = element.name === "form";
-    const hint = isInCode ? Hint.NONE : getHint(element, page.hintCache);
+    // Some pages hide the article until a script has run, so hidden content stays a last resort.
+    const isConcealed = isHidden(element);
+    const visibleHint = isInCode ? Hint.NONE : getHint(element, page.hintCache);
     return {
-        name,
-        attributes: element.attributes,
+        // Some frameworks wrap the whole page in a form.
+        name: name === "form" ? "div" : name,
+        attributes: isConcealed ? {} : attributes,
         children: [],
         parent,
         index: page.nodes.length,
-        hint: isSmallForm && hint === Hint.NONE ? Hint.FURNITURE : hint,
+        endIndex: 0,
+        hint: isConcealed ? Hint.FOREIGN : visibleHint,
         isBlock: parent === null || BLOCK_TAGS.has(name),
         isInCode,
-        isInLink: parent !== null && (parent.isInLink || (name === "a" && element.attributes.href !== undefined)),
+        isRemoved: false,
+        firstTextChild: null,
+        linkKind: name === "a" ? getLinkKind(attributes, page) : (parent?.linkKind ?? null),
         ownTextLength: 0,
         ownLinkLength: 0,
         ownProse: 0,
         textLength: 0,
         linkLength: 0,
+        internalLinkLength: 0,
         prose: 0,
         mediaCount: 0,
     };
+};
+
+const addText = (text, node, block) => {
+    node.children.push(text);
+    const length = measureText(text);
+    if (length === 0) return;
+    node.firstTextChild ??= text;
+    node.textLength += length;
+    block.ownTextLength += length;
+    if (node.linkKind === null) return;
+    node.linkLength += length;
+    block.ownLinkLength += length;
+    if (node.linkKind === "internal") node.internalLinkLength += length;
+};
+
+const addMedia = (element, node) => {
+    node.children.push(element);
+    node.mediaCount++;
+};
+
+const addChildNode = (child, node) => {
+    node.children.push(child);
+    if (child.textLength > 0) node.firstTextChild ??= child;
+    node.textLength += child.textLength;
+    node.linkLength += child.linkLength;
+    node.internalLinkLength += child.internalLinkLength;
+    node.prose += child.prose;
+    node.mediaCount += child.mediaCount;
 };
 
 const measureElement = (element, parent, parentBlock, page) => {
@@ -64,45 +112,38 @@ const measureElement = (element, parent, parentBlock, page) => {
     const block = node.isBlock ? node : parentBlock;
     page.nodes.push(node);
     for (const child of element.children) {
-        if (typeof child === "string") {
-            const length = measureText(child);
-            node.children.push(child);
-            node.textLength += length;
-            block.ownTextLength += length;
-            if (node.isInLink) {
-                node.linkLength += length;
-                block.ownLinkLength += length;
-            }
-        } else if (child.name === "meta" || child.name === "title" || child.name === "base") {
-            recordMetadata(child, page);
-        } else if (isImage(child) || isEmbed(child)) {
-            node.children.push(child);
-            node.mediaCount++;
-        } else if (child.name === "noscript" || child.name === "source" || child.name === "br") {
-            node.children.push(child);
-        } else if ((!NON_TEXT_TAGS.has(child.name) || child.name === "form") && !isHidden(child)) {
-            const childNode = measureElement(child, node, block, page);
-            node.children.push(childNode);
-            node.textLength += childNode.textLength;
-            node.linkLength += childNode.linkLength;
-            node.prose += childNode.prose;
-            node.mediaCount += childNode.mediaCount;
+        if (typeof child === "string") addText(child, node, block);
+        else if (METADATA_TAGS.has(child.name)) recordMetadata(child, page);
+        else if (LEAF_TAGS.has(child.name)) node.children.push(child);
+        else if (isImage(child) || isEmbed(child)) addMedia(child, node);
+        // A button around an image opens a larger view of it.
+        else if (child.name === "button") findElements(child, isImage).forEach((image) => addMedia(image, node));
+        else if (child.name === "form" || !NON_TEXT_TAGS.has(child.name)) {
+            addChildNode(measureElement(child, node, block, page), node);
         }
     }
     if (node.isBlock) node.ownProse = scoreProse(node);
     node.prose += node.ownProse;
+    node.endIndex = page.nodes.length;
     return node;
 };
 
 /** Returns whether `child` is a measured node, as opposed to text or a leaf element such as an image. */
 export const isMeasured = (child) => child.hint !== undefined;
 
+export const containsNode = (ancestor, node) => node.index >= ancestor.index && node.index < ancestor.endIndex;
+
+export const isBoilerplate = (node) => node.hint === Hint.FURNITURE || node.hint === Hint.FOREIGN;
+
+export const getLinkDensity = (node) => node.linkLength / (node.textLength || 1);
+
 /**
- * Copies the visible part of a parsed page into nodes with text statistics. `own…` fields cover the text directly in a
- * block, and the others cover all descendants. `nodes` lists them in document order, the root first.
+ * Copies the readable part of a parsed page into nodes with text statistics. `own…` fields cover the text directly in
+ * a block, and the others cover all descendants. `nodes` lists them in document order, the root first, so that the
+ * subtree of a node is the range from its `index` to its `endIndex`.
  */
-export const measurePage = (root) => {
-    const page = { nodes: [], titles: [], description: undefined, baseHref: undefined, hintCache: new Map() };
+export const measurePage = (root, url) => {
+    const page = { nodes: [], titles: [], baseHref: undefined, siteName: getSiteName(url), hintCache: new Map() };
     measureElement(root, null, null, page);
     return page;
 };

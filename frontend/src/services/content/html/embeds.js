@@ -11,7 +11,7 @@ const VIDEO_HOSTS = [
     },
     {
         name: "YouTube",
-        pattern: /^youtube(?:-nocookie)?\.com\/(?:embed|v)\/([\w-]+).*?[?&]start=(\d+).*/,
+        pattern: /^youtube(?:-nocookie)?\.com\/(?:embed|v)\/([\w-]+)\?(?:.*&)?start=(\d+).*/,
         pageUrl: "https://www.youtube.com/watch?v=$1&t=$2",
     },
     {

@@ -14,11 +14,13 @@ const SOURCE_ATTRIBUTES = `
     .trim()
     .split(/\s+/);
 const UNLISTED_SOURCE_ATTRIBUTE_PATTERN = /^data-.*(?:src|url|image|img|file)/;
-const IMAGE_FILE_PATTERN = /^[^\s{]+\.(?:avif|gif|jpe?g|png|webp)(?:\?\S*)?$/i;
+const IMAGE_FILE_PATTERN = /^[^\s{?]+\.(?:avif|gif|jpe?g|png|webp)(?:\?\S*)?$/i;
 const PLACEHOLDER_PATTERN =
-    /^data:|\/(?:1x1|blank|clear|empty|gr[ae]y|lazy|loading|pixel|spacer|trans(?:parent)?|[\w-]*placeholder[\w-]*)\.(?:gif|png|svg)(?:\?|$)/i;
+    /^data:|\/(?:1x1|blank|clear|empty|gr[ae]y|lazy|loading|pixel|spacer|trans(?:parent)?|[\w-]{0,40}placeholder[\w-]{0,40})\.(?:gif|png|svg)(?:\?|$)/i;
 // A candidate's URL may contain commas; only a comma after white space or at its end separates candidates.
 const SRCSET_CANDIDATE_PATTERN = /([^\s,]\S*)(?:\s+([\d.]+)([wx]))?/g;
+const MAX_ICON_SIZE = 100;
+const ICON_PATTERN = /emoji|smil(?:ey|ies)|avatar/i;
 const PIXEL_SIZE_PATTERN = /^\s*[01](?:\.0*)?(?:px)?\s*$/i;
 const STYLE_SIZE_PATTERNS = {
     width: /(?:^|;)\s*width\s*:([^;!]*)/i,
@@ -41,7 +43,7 @@ const findSource = (attributes) => {
         if (!attributes[name]) continue;
         const source = name.endsWith("set") ? selectSrcsetUrl(attributes[name]) : attributes[name].trim();
         // Some loaders use these attributes as flags, and some as templates that a script fills in.
-        const isUsable = source && (name === "src" || /^[^{]*[./][^{]*$/.test(source));
+        const isUsable = source && (name === "src" || (/[./]/.test(source) && !source.includes("{")));
         if (isUsable && !PLACEHOLDER_PATTERN.test(source)) return source;
     }
     return Object.entries(attributes).find(
@@ -70,6 +72,13 @@ export const isInvisibleEmbed = (element) => {
     const isFlat = hasPixelSize(attributes, "height");
     return (isNarrow && (isFlat || !attributes.height)) || (isFlat && !attributes.width) || isHidden(element);
 };
+
+/** Returns whether an image is an emoji, avatar or button, which does not illustrate its article. */
+export const isIcon = ({ attributes: { width, height, src = "", class: className = "" } }) =>
+    (Number(width) > 1 && Number(width) < MAX_ICON_SIZE) ||
+    (Number(height) > 1 && Number(height) < MAX_ICON_SIZE) ||
+    ICON_PATTERN.test(className) ||
+    (!src.startsWith("data:") && ICON_PATTERN.test(src));
 
 export const isImage = (node) => node.name === "img" || node.name === "amp-img";
 

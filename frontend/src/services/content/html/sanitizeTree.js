@@ -67,17 +67,23 @@ const writeNoscriptImages = (noscript, scope, output) => {
     }
 };
 
-/** Returns whether the image at `index` is a lazy loader's placeholder for an image in the <noscript> beside it. */
-const hasNoscriptTwin = (siblings, index, output) =>
-    [-1, 1].some((step) => {
-        const isBlank = typeof siblings[index + step] === "string" && !siblings[index + step].trim();
-        const sibling = siblings[index + (isBlank ? 2 * step : step)];
-        if (sibling?.name !== "noscript") return false;
-        const [twin] = findElements(sibling, isImage);
-        const { src, class: className = "" } = siblings[index].attributes;
-        const isTwin = twin && (step === 1 || twin.attributes.src === src || className.includes("lazy"));
-        return isTwin && inspectImage(twin, null, output.baseUrl).url !== null;
-    });
+/** Returns the image in the <noscript> that directly precedes (`step` -1) or follows (`step` 1) the node at `index`. */
+const findNoscriptImage = (siblings, index, step) => {
+    const isBlank = typeof siblings[index + step] === "string" && !siblings[index + step].trim();
+    const sibling = siblings[index + (isBlank ? 2 * step : step)];
+    return sibling?.name === "noscript" ? findElements(sibling, isImage)[0] : undefined;
+};
+
+/** Returns whether the image at `index` is a lazy loader's stand-in for an image in the <noscript> beside it. */
+const hasNoscriptTwin = (siblings, index, { baseUrl }) => {
+    const image = siblings[index];
+    const getUrl = (element) => inspectImage(element, null, baseUrl).url;
+    const previous = findNoscriptImage(siblings, index, -1);
+    if (previous && getUrl(previous) !== null && getUrl(previous) === getUrl(image)) return true;
+    const next = findNoscriptImage(siblings, index, 1);
+    if (!next || getUrl(next) === null) return false;
+    return !image.attributes.alt || image.attributes.alt === next.attributes.alt;
+};
 
 const writeEmbed = (embed, scope, output) => {
     if (isTrackingEmbed(embed, output.baseUrl)) {
@@ -96,7 +102,7 @@ const writeNonTextElement = (element, scope, output) => {
     if (element.name === "script") output.trackerCount++;
     else if (element.name === "noscript") writeNoscriptImages(element, scope, output);
     else if (isEmbed(element)) writeEmbed(element, scope, output);
-    else if (element.name === "object") findElements(element, isEmbed).forEach((e) => writeEmbed(e, scope, output));
+    else if (element.name === "object") writeChildren({ children: findElements(element, isEmbed) }, scope, output);
 };
 
 /** Returns the allowed tag that represents `name` at this position. */
@@ -111,6 +117,8 @@ const selectTag = (name, scope) => {
     return BLOCK_TAGS.has(tag) ? "div" : "span";
 };
 
+const hasListItem = (element) => element.children.some((child) => REQUIRED_PARENTS.has(child.name));
+
 const writeContainer = (element, scope, output) => {
     let tag = selectTag(element.name, scope);
     const href = tag === "a" ? getLinkTarget(element.attributes.href, output) : null;
@@ -120,7 +128,7 @@ const writeContainer = (element, scope, output) => {
 
     const picture = element.name === "picture" ? element : scope.picture;
     const isListWrapper = LIST_TAGS.has(scope.parentTag) && (tag === "div" || tag === "span");
-    if ((tag === "span" && attributes === "") || (isListWrapper && findListItem(element))) {
+    if ((tag === "span" && attributes === "") || (isListWrapper && hasListItem(element))) {
         return writeChildren(element, picture === scope.picture ? scope : { ...scope, picture }, output);
     }
 
@@ -138,8 +146,6 @@ const writeContainer = (element, scope, output) => {
         parts[startIndex] = "";
     }
 };
-
-const findListItem = (element) => element.children.find((child) => REQUIRED_PARENTS.has(child.name));
 
 const writeChildren = ({ children }, scope, output) => {
     for (let index = 0; index < children.length; index++) {

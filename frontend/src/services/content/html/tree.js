@@ -1,9 +1,10 @@
 import { BLOCK_TAGS, NON_TEXT_TAGS } from "./tags";
 
-const HIDING_STYLE_PATTERN = /display\s*:\s*none|visibility\s*:\s*hidden/i;
+const HIDING_STYLE_PATTERN = /display\s*:\s*none|visibility\s*:\s*hidden|(?:left|top)\s*:\s*-\d{4}/i;
 
 export const isHidden = ({ attributes }) =>
-    attributes.hidden !== undefined || (attributes.style !== undefined && HIDING_STYLE_PATTERN.test(attributes.style));
+    (attributes.hidden !== undefined && attributes.hidden !== "until-found") ||
+    (attributes.style !== undefined && HIDING_STYLE_PATTERN.test(attributes.style));
 
 /** Returns the descendants of `element` that satisfy `predicate`, in document order. */
 export const findElements = (element, predicate, matches = []) => {
