@@ -1,9 +1,8 @@
 """Loaded by gunicorn from the working directory. Command-line options and GUNICORN_CMD_ARGS override it."""
 
+import gc
 import logging
 import os
-
-from app.config import load_settings
 
 worker_class = "gthread"
 workers = int(os.environ.get("WEB_CONCURRENCY") or min(os.cpu_count() or 1, 8))
@@ -16,9 +15,9 @@ control_socket_disable = True
 accesslog = None
 
 
-def on_starting(_server: object) -> None:
-    """Exits on invalid configuration before workers are forked, since gunicorn restarts a worker that exits."""
-    load_settings()
+def post_worker_init(_worker: object) -> None:
+    """Excludes the loaded modules from garbage collection, which would otherwise pause large pushes to scan them."""
+    gc.freeze()
 
 
 def redact_invalid_request(record: logging.LogRecord) -> bool:

@@ -28,9 +28,9 @@ class Settings(BaseSettings):
 
 
 def load_settings() -> Settings:
-    """Exits with a message that names each invalid variable, but not its value, which may hold a password."""
+    """Raises an error that names each invalid variable, but not its value, which may hold a password."""
     try:
         return Settings()
     except ValidationError as error:
         problems = "; ".join(f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors())
-        raise SystemExit(f"Invalid environment variable. {problems}") from None
+        raise RuntimeError(f"Invalid environment variable. {problems}") from None

@@ -16,11 +16,11 @@ SELECT_PAGE = text(f"""
     SELECT generation_id, deleted_at, records_json, page.last_stored_at, has_more
     FROM data_sets, LATERAL (
         SELECT
-            convert_to(string_agg(concat(
+            string_agg(concat(
                 '{{"id":"', id, '","type":"', type, '","payload":"', payload,
                 '","updatedAt":"', to_char(updated_at AT TIME ZONE 'UTC', '{TIMESTAMP_FORMAT}'),
                 '","expiresAt":"' || to_char(expires_at AT TIME ZONE 'UTC', '{TIMESTAMP_FORMAT}'), '"}}'
-            ), ',') FILTER (WHERE is_on_page), 'UTF8') AS records_json,
+            ), ',') FILTER (WHERE is_on_page) AS records_json,
             max(stored_at) FILTER (WHERE is_on_page) AS last_stored_at,
             bool_or(NOT is_on_page) AS has_more
         FROM (
@@ -48,7 +48,7 @@ def load_page_json(engine: Engine, token_hash: bytes, since: datetime, limit: in
     check_not_deleted(page)
     next_since = (page.last_stored_at or since).astimezone(UTC).strftime("%Y-%m-%dT%H:%M:%S.%fZ")
     return b'{"records":[%b],"nextSince":"%b","hasMore":%b,"generationId":"%b"}' % (
-        page.records_json or b"",
+        (page.records_json or "").encode(),
         next_since.encode(),
         b"true" if page.has_more else b"false",
         str(page.generation_id).encode(),

@@ -3,24 +3,35 @@
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
-import pydantic_core
-from sqlalchemy import Engine, text, update
+from sqlalchemy import Connection, Engine, text, update
 
 from app.data_sets import delete_expired_records, lock_data_set
 from app.database import begin_transaction
 from app.errors import ApiError, describe_record_field
 from app.limits import MAX_CLOCK_SKEW, RECORD_OVERHEAD_BYTES
 from app.models import DataSet
-from app.schemas import SyncRecord, normalize_timestamp
+from app.schemas import SyncRecord
+from app.timestamps import format_timestamp
 
-# The final SELECT reads the snapshot from before the upsert, so its subquery finds the replaced version.
-UPSERT_RECORDS = text(f"""
+# Each column travels as one comma-separated string, several times faster to encode and parse than an array or JSON.
+# SyncRecord admits no comma in any field.
+SELECT_PAYLOAD_SIZES = text("""
+    SELECT id, octet_length(payload) FROM records
+    WHERE data_set_id = :data_set_id AND id = ANY (string_to_array(:ids, ','))
+""")
+
+UPSERT_RECORDS = text("""
     WITH written AS (
         INSERT INTO records AS stored (data_set_id, id, type, updated_at, expires_at, payload, stored_at)
-        SELECT :data_set_id, id, type, updated_at, expires_at, payload,
-               :last_stored_at + row_number() OVER () * interval '1 microsecond'
-        FROM jsonb_to_recordset(CAST(:records AS jsonb))
-            AS pushed (id text, type text, updated_at timestamptz, expires_at timestamptz, payload text)
+        SELECT :data_set_id, id, type, updated_at::timestamptz, nullif(expires_at, '')::timestamptz,
+            coalesce(payload, ''), :last_stored_at + ordinal * interval '1 microsecond'
+        FROM unnest(
+            string_to_array(:ids, ','),
+            string_to_array(:types, ','),
+            string_to_array(:updated_ats, ','),
+            string_to_array(:expires_ats, ','),
+            string_to_array(:payloads, ',')
+        ) WITH ORDINALITY AS pushed (id, type, updated_at, expires_at, payload, ordinal)
         ON CONFLICT (data_set_id, id) DO UPDATE SET
             type = excluded.type,
             updated_at = excluded.updated_at,
@@ -28,15 +39,9 @@ UPSERT_RECORDS = text(f"""
             payload = excluded.payload,
             stored_at = excluded.stored_at
         WHERE (excluded.updated_at, excluded.payload) > (stored.updated_at, stored.payload)
-        RETURNING id, octet_length(payload) AS payload_bytes
-    ), changes AS MATERIALIZED (
-        SELECT id, payload_bytes + {RECORD_OVERHEAD_BYTES} - coalesce((
-            SELECT octet_length(payload) + {RECORD_OVERHEAD_BYTES}
-            FROM records WHERE data_set_id = :data_set_id AND id = written.id
-        ), 0) AS growth_bytes
-        FROM written
+        RETURNING id
     )
-    SELECT id, growth_bytes FROM changes
+    SELECT coalesce(array_agg(id), '{}') FROM written
 """)
 
 
@@ -52,8 +57,8 @@ def check_unique_ids(records: Sequence[SyncRecord]) -> None:
 
 
 def check_clock_skew(records: Sequence[SyncRecord]) -> None:
-    server_time = normalize_timestamp(datetime.now(UTC))
-    max_updated_at = server_time + MAX_CLOCK_SKEW
+    server_time = datetime.now(UTC).replace(microsecond=0)
+    max_updated_at = format_timestamp(server_time + MAX_CLOCK_SKEW)
     message = f"updatedAt is more than {MAX_CLOCK_SKEW.seconds} seconds ahead of serverTime."
     errors = [
         describe_record_field(index, record.id, "updatedAt", message)
@@ -73,6 +78,31 @@ def create_quota_error(records: Sequence[SyncRecord], growth_by_id: dict[str, in
     return ApiError("quota-exceeded", f"The data set would exceed {max_bytes} bytes.", errors=errors, limit=max_bytes)
 
 
+def upsert_records(
+    connection: Connection, data_set_id: int, last_stored_at: datetime, records: Sequence[SyncRecord]
+) -> dict[str, int]:
+    """Returns, for each record that won, the number of bytes by which it enlarged the data set."""
+    parameters = {
+        "data_set_id": data_set_id,
+        "last_stored_at": last_stored_at,
+        "ids": ",".join([record.id for record in records]),
+        "types": ",".join([record.type for record in records]),
+        "updated_ats": ",".join([record.updated_at for record in records]),
+        "expires_ats": ",".join([record.expires_at or "" for record in records]),
+        "payloads": ",".join([record.payload for record in records]),
+    }
+    previous_size_by_id = {
+        record_id: payload_bytes + RECORD_OVERHEAD_BYTES
+        for record_id, payload_bytes in connection.execute(SELECT_PAYLOAD_SIZES, parameters).all()
+    }
+    written_ids = set(connection.execute(UPSERT_RECORDS, parameters).scalar_one())
+    return {
+        record.id: len(record.payload) + RECORD_OVERHEAD_BYTES - previous_size_by_id.get(record.id, 0)
+        for record in records
+        if record.id in written_ids
+    }
+
+
 def store_records(engine: Engine, token_hash: bytes, records: Sequence[SyncRecord], max_data_set_bytes: int) -> int:
     """Stores all winning records or none, and returns their number.
 
@@ -80,13 +110,11 @@ def store_records(engine: Engine, token_hash: bytes, records: Sequence[SyncRecor
     """
     check_unique_ids(records)
     check_clock_skew(records)
-    records_json = pydantic_core.to_json(records, by_alias=False).decode()
 
     with begin_transaction(engine) as connection:
         data_set = lock_data_set(connection, token_hash)
         size_bytes = delete_expired_records(connection, data_set.id)
-        parameters = {"data_set_id": data_set.id, "last_stored_at": data_set.last_stored_at, "records": records_json}
-        growth_by_id = {row[0]: row[1] for row in connection.execute(UPSERT_RECORDS, parameters).all()}
+        growth_by_id = upsert_records(connection, data_set.id, data_set.last_stored_at, records)
         growth_bytes = sum(growth_by_id.values())
         if growth_bytes > 0 and size_bytes + growth_bytes > max_data_set_bytes:
             raise create_quota_error(records, growth_by_id, max_data_set_bytes)

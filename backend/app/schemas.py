@@ -1,50 +1,18 @@
 """Request and response bodies. They validate input and generate openapi.json."""
 
-from datetime import UTC, datetime
-from typing import Annotated, Literal
+from datetime import datetime
+from functools import cache
+from typing import Any, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field, GetPydanticSchema, WithJsonSchema
+from pydantic import BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
-from pydantic_core import core_schema
 
 from app.limits import MAX_PAYLOAD_BYTES, MAX_RECORD_COUNT
+from app.timestamps import MIN_TIMESTAMP, CanonicalTimestamp, Timestamp
 
 RECORD_ID_PATTERN = "^[0-9a-f]{64}$"
 BASE64_PATTERN = "^(?:[A-Za-z0-9+/]{4})*(?:[A-Za-z0-9+/]{2}==|[A-Za-z0-9+/]{3}=)?$"
-RFC_3339_PATTERN = (
-    r"^[0-9]{4}-[0-9]{2}-[0-9]{2}T[0-9]{2}:[0-9]{2}:[0-9]{2}(?:\.[0-9]{1,9})?(?:Z|[+-][0-9]{2}:[0-9]{2})$"
-)
-MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
-MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
-
-# The pattern runs first because pydantic alone also accepts numbers, dates without a time and times without an offset.
-TIMESTAMP_SCHEMA = core_schema.custom_error_schema(
-    core_schema.chain_schema(
-        [
-            core_schema.str_schema(pattern=RFC_3339_PATTERN),
-            core_schema.datetime_schema(ge=MIN_TIMESTAMP, lt=MAX_TIMESTAMP),
-        ]
-    ),
-    custom_error_type="timestamp",
-    custom_error_message="Input should be an RFC 3339 date-time with an offset, in the years 1970 to 9998",
-)
-
-
-def normalize_timestamp(timestamp: datetime) -> datetime:
-    """Truncates to milliseconds, and converts to UTC because PostgreSQL rejects offsets of 16 hours or more."""
-    timestamp = timestamp.astimezone(UTC)
-    remainder = timestamp.microsecond % 1000
-    return timestamp.replace(microsecond=timestamp.microsecond - remainder) if remainder else timestamp
-
-
-Timestamp = Annotated[
-    datetime,
-    GetPydanticSchema(lambda _source, _handler: TIMESTAMP_SCHEMA),
-    WithJsonSchema({"type": "string", "format": "date-time"}),
-]
-MillisecondTimestamp = Annotated[Timestamp, AfterValidator(normalize_timestamp)]
-
 ErrorCode = Literal[
     "malformed-request",
     "unauthorized",
@@ -72,9 +40,9 @@ class Schema(BaseModel):
 class SyncRecord(Schema):
     id: str = Field(pattern=RECORD_ID_PATTERN)
     type: str = Field(pattern="^[a-zA-Z]{1,32}$")
-    updated_at: MillisecondTimestamp = Field(description="Truncated to milliseconds and returned in UTC.")
+    updated_at: CanonicalTimestamp = Field(description="Truncated to milliseconds and returned in UTC.")
     payload: str = Field(max_length=MAX_PAYLOAD_BYTES, pattern=BASE64_PATTERN, description="Padded standard base64.")
-    expires_at: MillisecondTimestamp | None = Field(default=None, description="When the record may be dropped.")
+    expires_at: CanonicalTimestamp | None = Field(default=None, description="When the record may be dropped.")
 
 
 class PushRequest(Schema):
@@ -88,6 +56,12 @@ class PushResponse(Schema):
 class PullQuery(Schema):
     since: Timestamp = Field(default_factory=lambda: MIN_TIMESTAMP, description="nextSince of the previous page.")
     limit: int = Field(default=MAX_RECORD_COUNT, ge=1, le=MAX_RECORD_COUNT)
+
+    @classmethod
+    @cache
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # type: ignore[override]
+        """Cached, because flask-openapi3 asks for a query's schema on every request."""
+        return super().model_json_schema(*args, **kwargs)
 
 
 class PullResponse(Schema):

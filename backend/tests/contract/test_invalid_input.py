@@ -23,12 +23,13 @@ INVALID_TIMESTAMPS = [
     "1969-12-31T23:59:59Z",
     "9999-12-31T23:59:59-23:59",
     "٢٠٢٥-01-01T00:00:00Z",
+    "2025-01-01T00:00:00,000Z",
     "infinity",
 ]
 INVALID_VALUES_BY_FIELD = {
     "id": [None, 1, "", "a" * 63, "a" * 65, "A" * 64, "g" * 64, "a" * 63 + "\x00", "a" * 64 + "\n"],
-    "type": [None, [], "", "a" * 33, "read-state", "é", 'a"', "a\x00", "feed\n"],
-    "payload": [None, {}, "A", "AA", "A===", "AA=A", "-_-_", "AAA\x00", "AAAA\n", 'AAA"', "AAA\\"],
+    "type": [None, [], "", "a" * 33, "read-state", "a,b", "é", 'a"', "a\x00", "feed\n"],
+    "payload": [None, {}, "A", "AA", "A===", "AA=A", "-_-_", "AA,A", "AAA\x00", "AAAA\n", 'AAA"', "AAA\\"],
     "updatedAt": [None, *INVALID_TIMESTAMPS],
     "expiresAt": [False, *INVALID_TIMESTAMPS],
 }

@@ -23,6 +23,13 @@ def test_pushed_records_are_returned_unchanged(client):
     assert client.load_all_records() == records
 
 
+@pytest.mark.parametrize("record_count", [1, 2])
+def test_empty_payloads_are_stored(client, record_count):
+    client.store_records(create_records(record_count, payload=""))
+
+    assert client.load_all_records() == create_records(record_count, payload="")
+
+
 def test_empty_push_creates_the_data_set(client):
     assert client.store_records([]) == 0
     assert client.load_all_records() == []

@@ -5,6 +5,7 @@ from datetime import UTC, datetime, timedelta
 
 import requests
 
+from app.timestamps import format_timestamp
 from tests.support.servers import TIMEOUT_SECONDS
 
 MEBIBYTE = 1024 * 1024
@@ -21,7 +22,7 @@ def create_records(count: int, start_index: int = 0, **fields: object) -> list[d
 
 
 def format_time_from_now(**duration: float) -> str:
-    return (datetime.now(UTC) + timedelta(**duration)).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+    return format_timestamp(datetime.now(UTC) + timedelta(**duration))
 
 
 def get_error(response: requests.Response) -> tuple[int, str]:

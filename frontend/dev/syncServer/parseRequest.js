@@ -1,4 +1,5 @@
-import { isValid, parseISO } from "date-fns";
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
 
 import { ApiError, MAX_BODY_BYTES, MAX_CLOCK_SKEW_MS, MAX_PAYLOAD_BYTES, MAX_RECORD_COUNT } from "./protocol.js";
 
