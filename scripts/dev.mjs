@@ -15,21 +15,23 @@ import {
     FRONTEND_DIRECTORY,
     getExpoCommand,
     getExpoEnvironment,
+    POETRY_RUN,
     ROOT_DIRECTORY,
     runCommand,
 } from "./support/commands.mjs";
 
-const POETRY_RUN = ["poetry", "-C", "backend", "run"];
 const POLL_INTERVAL_MS = 250;
 
 const childProcesses = new Set();
 let isStopping = false;
 
+const terminateChildProcesses = () => childProcesses.forEach((childProcess) => childProcess.kill("SIGTERM"));
+
 const stopAll = async (exitCode) => {
     if (isStopping) return;
     isStopping = true;
     const exits = [...childProcesses].map((childProcess) => once(childProcess, "exit"));
-    childProcesses.forEach((childProcess) => childProcess.kill("SIGTERM"));
+    terminateChildProcesses();
     await Promise.all(exits);
     process.exit(exitCode);
 };
@@ -54,7 +56,7 @@ const startSyncServer = ({ SYNC_SERVER_HOST, SYNC_SERVER_PORT }) => {
     const reportUnavailable = () => console.warn("The sync server is not running. The app works without sync.");
     if (!runCommand([...POETRY_RUN, "flask", "prepare-database"])) return reportUnavailable();
     const address = `${SYNC_SERVER_HOST}:${SYNC_SERVER_PORT}`;
-    startProcess([...POETRY_RUN, "gunicorn", "app:create_app()", "--bind", address, "--reload"], {
+    startProcess([...POETRY_RUN, "gunicorn", "app:create_app()", "--bind", address, "--workers", "1", "--reload"], {
         cwd: ROOT_DIRECTORY,
         stdio: ["ignore", "inherit", "inherit"],
         onExit: reportUnavailable,
@@ -84,13 +86,15 @@ const startPreview = async ({ PREVIEW_PORT, SYNC_SERVER_PORT }) => {
     const metroPort = await findFreePort();
     const metroUrl = `http://localhost:${metroPort}`;
     const metroProxy = createProxyServer({ target: metroUrl });
+    // Closing a tab resets its connections. `connection` is the response, or the socket of a WebSocket.
+    metroProxy.on("error", (_error, _request, connection) => connection?.destroy());
     const { url } = await startPreviewServer({
         port: Number(PREVIEW_PORT),
         config: { syncServerUrl: `http://127.0.0.1:${SYNC_SERVER_PORT}`, isTest: false },
         fixtureServer: await startFixtureServer(),
         allowsRemoteHosts: true,
-        serveApp: (request, response) => metroProxy.web(request, response, {}, () => response.destroy()),
-        upgradeApp: (request, socket, head) => metroProxy.ws(request, socket, head, {}, () => socket.destroy()),
+        serveApp: (request, response) => metroProxy.web(request, response),
+        upgradeApp: (request, socket, head) => metroProxy.ws(request, socket, head),
     });
     // Its standard output is dropped because it advertises `metroUrl`, where the preview does not work.
     startMetro(["dev", "--web", "--localhost", "--port", String(metroPort)], ["ignore", "ignore", "inherit"]);
@@ -99,6 +103,7 @@ const startPreview = async ({ PREVIEW_PORT, SYNC_SERVER_PORT }) => {
 };
 
 for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => stopAll(0));
+process.on("exit", terminateChildProcesses);
 
 try {
     loadEnvironment();

@@ -3,7 +3,7 @@ import { execFileSync, spawnSync } from "node:child_process";
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-import { ROOT_DIRECTORY, runCommand } from "./support/commands.mjs";
+import { POETRY_RUN, ROOT_DIRECTORY, runCommand } from "./support/commands.mjs";
 
 const listSourceFiles = (...patterns) =>
     execFileSync("git", ["ls-files", "--cached", "--others", "--exclude-standard", ...patterns], {
@@ -12,8 +12,6 @@ const listSourceFiles = (...patterns) =>
     })
         .split("\n")
         .filter((file) => file !== "" && existsSync(path.join(ROOT_DIRECTORY, file)));
-
-const POETRY_RUN = ["poetry", "-C", "backend", "run"];
 
 const CHECKS = [
     { name: "ESLint", command: ["npx", "eslint", "--max-warnings", "0", "."] },
