@@ -1,5 +1,4 @@
-// NativeWind registers `className` support for the core components by itself everywhere except under Jest.
-import "react-native-css-interop/dist/runtime/components";
+import "./setUpNativeWind";
 
 import path from "node:path";
 
