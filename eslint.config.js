@@ -67,7 +67,10 @@ const DEVICE_IMPORTS = {
 const UI_IMPORTS = {
     patterns: [
         ...DEVICE_IMPORTS.patterns,
-        { regex: "^(@?react|@?expo|nativewind|zustand)", message: "Services are plain JavaScript without React." },
+        {
+            regex: "^(@?react|@?expo|nativewind|zustand(?!/vanilla$))",
+            message: "Services are plain JavaScript without React.",
+        },
     ],
 };
 
