@@ -21,8 +21,12 @@ import { createUnreadCounts } from "./library/createUnreadCounts";
 import { createConnectivity } from "./network/createConnectivity";
 import { createHttpClient } from "./network/createHttpClient";
 import { createOpmlTransfer } from "./opml/createOpmlTransfer";
+import { createListeningServices } from "./playback/createListeningServices";
+import { createArticleRenderer } from "./reader/createArticleRenderer";
+import { createOfflineImages } from "./reader/createOfflineImages";
 import { createSearch } from "./search/createSearch";
 import { createTextIndex } from "./search/createTextIndex";
+import { createSync } from "./sync/createSync";
 
 /** Builds every service once. Each factory receives the adapters and the services that were built before it. */
 export const createServices = (adapters) => {
@@ -55,6 +59,10 @@ export const createServices = (adapters) => {
 
     services.libraryLoader = createLibraryLoader(services);
     services.lifecycle = createLifecycle(services);
+    services.offlineImages = createOfflineImages(services);
+    services.articleRenderer = createArticleRenderer(services);
+    Object.assign(services, createListeningServices(services));
+    services.sync = createSync(services);
 
     const { start, runBackgroundTask } = services.lifecycle;
     return { ...services, start, runBackgroundTask };

@@ -1,9 +1,16 @@
 import { createDerivedStore } from "./createDerivedStore";
 
-export const createSyncStore = ({ library, lifecycle, settings }) =>
-    createDerivedStore([lifecycle.store, library.settings], () => ({
-        isEnabled: settings.getSetting("syncEnabled"),
-        lastSyncAt: settings.getSetting("lastSyncAt"),
-        isPaused: false,
-        isSyncing: false,
-    }));
+export const createSyncStore = ({ library, lifecycle, settings, sync }) =>
+    createDerivedStore([lifecycle.store, library.settings, sync.runStore, sync.keyStore], () => {
+        const isEnabled = settings.getSetting("syncEnabled");
+        const runState = sync.runStore.getState();
+        return {
+            ...runState,
+            ...sync.keyStore.getState(),
+            isEnabled,
+            isPaused: isEnabled && runState.error !== null,
+            lastSyncAt: settings.getSetting("lastSyncAt"),
+            wasDataDeleted: settings.getSetting("wasSyncDataDeleted"),
+            serverUrl: sync.getServerUrl(),
+        };
+    });
