@@ -1,5 +1,6 @@
 import { registerRootComponent } from "expo";
 
+import { registerPlaybackService } from "./src/adapters/audio/registerPlaybackService";
 import { createDeviceAdapters } from "./src/adapters/createDeviceAdapters";
 import { registerBackgroundTask } from "./src/adapters/registerBackgroundTask";
 import { App } from "./src/App";
@@ -12,4 +13,5 @@ const services = createServices(adapters);
 registerBackgroundTask(() => services.runBackgroundTask()).catch((error) =>
     console.warn("Background task registration failed:", error),
 );
+registerPlaybackService(() => services.start());
 registerRootComponent(() => <App adapters={adapters} services={services} />);

@@ -1,0 +1,13 @@
+import { formatClockTime } from "../../utils/formatDuration";
+
+/** Returns what the lock screen and the car show. Android has only two lines, so `artist` holds the remaining time. */
+export const getMetadata = (library, { itemKey, remainingSec }) => {
+    const item = library.items.get(itemKey);
+    const showTitle = library.feeds.get(item.feedId)?.title ?? "";
+    const remainingText = remainingSec === null ? null : `${formatClockTime(remainingSec)} left`;
+    return {
+        title: item.title || "Untitled episode",
+        artist: [remainingText, showTitle].filter(Boolean).join(" · "),
+        album: showTitle,
+    };
+};
