@@ -5,9 +5,10 @@ import { normalizeText } from "../xml/normalizeText";
 import { resolveFeedUrl, resolveUrl } from "./parsing/resolveUrl";
 
 const MAX_FEED_COUNT = 20;
+const MAX_TAG_COUNT = 1000;
 const FEED_TYPE_PATTERN = /^(?:application|text)\/(?:(?:x[.-])?(?:rss|atom|rdf)(?:\+xml)?|feed\+json)\b/i;
 /** Pages use these types for API and sitemap links too, so the URL or title must also suggest a feed. */
-const GENERIC_TYPE_PATTERN = /^$|^(?:application|text)\/(?:xml|json)\b/i;
+const GENERIC_TYPE_PATTERN = /^$|^(?:application|text)\/(?:xml|json)(?:$|;)/i;
 const FEED_HINT_PATTERN = /\b(?:rss2?|atom|feeds?)\b|\bindex\.xml/i;
 const FEED_PATH_PATTERN = /(?:\.(?:rss|atom)|(?:^|\/)(?:rss|atom|feed)(?:\.xml|\.json)?\/?|\/index\.xml)(?:$|\?)/i;
 const COMMENTS_PATTERN = /\bcomments?\b/i;
@@ -15,13 +16,17 @@ const COMMENTS_PATTERN = /\bcomments?\b/i;
 const DEFAULT_SIZE_BY_RELATION = { "apple-touch-icon": 180, "apple-touch-icon-precomposed": 180, icon: 16 };
 
 // Only these tags are tokenized, since pages reach 10 MB. Comments and scripts match so that they are skipped.
-const RELEVANT_TAG_PATTERN = /<!--[^]*?(?:-->|$)|<script\b[^]*?(?:<\/script|$)|(<(?:link|base|a)\s[^<>]*>)/gi;
+const RELEVANT_TAG_PATTERN =
+    /<!--[^]*?(?:-->|$)|<script\b[^]*?(?:<\/script|$)|(<(?:link|base|a)\s(?:[^<>"]|"[^<"]*"){1,2000}>)/gi;
 
 const readTags = (html) => {
     const tags = { link: [], base: [], a: [] };
     const parser = new Parser({ onopentag: (name, attributes) => attributes.href && tags[name]?.push(attributes) });
+    let tagCount = 0;
     for (const [, tag] of html.matchAll(RELEVANT_TAG_PATTERN)) {
-        if (tag && (!/^<a/i.test(tag) || FEED_HINT_PATTERN.test(tag))) parser.parseComplete(tag);
+        if (!tag || (/^<a/i.test(tag) && !FEED_HINT_PATTERN.test(tag))) continue;
+        parser.parseComplete(tag);
+        if (++tagCount === MAX_TAG_COUNT) break;
     }
     return tags;
 };

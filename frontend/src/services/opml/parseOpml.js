@@ -5,7 +5,7 @@ import { decodeDocument } from "../xml/decodeDocument";
 import { getAttribute, getLocalName } from "../xml/elements";
 import { normalizeText } from "../xml/normalizeText";
 import { parseXml } from "../xml/parseXml";
-import { runSteps } from "../xml/runSteps";
+import { mapInSteps, runSteps } from "../xml/runSteps";
 import { decodeExactText, EXACT_TEXT_ATTRIBUTE } from "./exactText";
 import { repairOutlines } from "./repairOutlines";
 
@@ -41,29 +41,32 @@ const shortenCategory = (name) => {
         .trimEnd();
 };
 
-/** Adds the feeds below `parent` to `feedByUrl`. A repeated feed is skipped, but supplies a missing category. */
-function* collectFeeds(parent, parentCategory, feedByUrl) {
-    for (const element of parent.children) {
-        const isOutline = getLocalName(element) === "outline";
-        const name = isOutline ? readName(element) : "";
-        const url = isOutline ? readFeedUrl(element) : null;
-        if (url) {
-            const siteUrl = resolveUrl(getAttribute(element, "htmlurl"));
-            if (!feedByUrl.has(url)) feedByUrl.set(url, { url, title: name || null, siteUrl, category: null });
-            feedByUrl.get(url).category ??= shortenCategory(parentCategory || readCategoryAttribute(element)) || null;
-        }
-        yield;
-        if (element.children.length > 0)
-            yield* collectFeeds(element, url ? parentCategory : name || parentCategory, feedByUrl);
+const listOutlines = (element, outlines = []) => {
+    for (const child of element.children) {
+        if (getLocalName(child) === "outline") outlines.push(child);
+        listOutlines(child, outlines);
     }
-}
+    return outlines;
+};
 
 function* readOpml(bytes) {
     assertFileSize(bytes.length, MAX_OPML_BYTES);
     const root = yield* parseXml(decodeDocument(bytes), ["opml"], repairOutlines);
     if (!root) throw createAppError("not-opml", "The document has no <opml> element");
     const feedByUrl = new Map();
-    yield* collectFeeds(root, "", feedByUrl);
+    // Holds the category that each outline gives to its children. A feed or an unnamed outline passes on its own.
+    const categoryByOutline = new Map();
+    yield* mapInSteps(listOutlines(root), (outline) => {
+        const name = readName(outline);
+        const url = readFeedUrl(outline);
+        const category = categoryByOutline.get(outline.parent) ?? "";
+        categoryByOutline.set(outline, url || !name ? category : shortenCategory(name));
+        if (!url) return;
+        const siteUrl = resolveUrl(getAttribute(outline, "htmlurl"));
+        if (!feedByUrl.has(url)) feedByUrl.set(url, { url, title: name || null, siteUrl, category: null });
+        // A repeated feed is skipped, but supplies a missing category.
+        feedByUrl.get(url).category ??= category || shortenCategory(readCategoryAttribute(outline)) || null;
+    });
     return [...feedByUrl.values()];
 }
 

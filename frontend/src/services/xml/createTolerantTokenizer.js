@@ -9,11 +9,7 @@ const REFERENCE_ELEMENTS = new Set(["link", "atom:link", "itunes:image"]);
 /** A start tag with one of these names closes an open element of the same name. */
 const NON_NESTING_ELEMENTS = new Set(["item", "entry", "p"]);
 
-// Matches a CDATA section or comment, to skip it, or a "<" that starts no tag, as in "I <3 clay" or "x<y</title>".
-const STRAY_BRACKET_PATTERN = /<!\[CDATA\[[^]*?(?:\]\]>|$)|<!--[^]*?(?:-->|$)|<(?=[^a-z_/!?]|[^<>"']*<)/gi;
-
-export const escapeStrayBrackets = (xml) =>
-    xml.replace(STRAY_BRACKET_PATTERN, (match) => (match === "<" ? "&lt;" : match));
+const MAX_ATTRIBUTES_PER_TAG = 1000;
 
 const isEmptyElement = (name, attributes) =>
     VOID_HTML_ELEMENTS.has(name) ||
@@ -53,13 +49,14 @@ const createTagBalancer = (builder) => {
 export const createTolerantTokenizer = (builder, xml) => {
     const { openTag, closeTag } = createTagBalancer(builder);
     const readName = (start, end) => xml.slice(start, end).toLowerCase();
-    let tagName, attributes, attributeName, attributeValue;
+    let tagName, attributes, attributeCount, attributeName, attributeValue;
     const tokenizer = new Tokenizer(
         { xmlMode: true, decodeEntities: false },
         {
             onopentagname: (start, end) => {
                 tagName = readName(start, end);
                 attributes = {};
+                attributeCount = 0;
             },
             onattribname: (start, end) => {
                 attributeName = readName(start, end);
@@ -69,7 +66,7 @@ export const createTolerantTokenizer = (builder, xml) => {
                 attributeValue += xml.slice(start, end);
             },
             onattribend: () => {
-                attributes[attributeName] ??= attributeValue;
+                if (++attributeCount <= MAX_ATTRIBUTES_PER_TAG) attributes[attributeName] ??= attributeValue;
             },
             onopentagend: () => openTag(tagName, attributes, false),
             onselfclosingtag: () => openTag(tagName, attributes, true),

@@ -1,7 +1,7 @@
 import { escapeHtmlText } from "../content/escapeHtml";
 import { decodeEntities } from "./elements";
 import { assertWithinLimits } from "./limits";
-import { createNamespaceScope, extendNamespaceScope, resolveElementName } from "./namespaces";
+import { createDocumentScope, extendNamespaceScope, resolveElementName } from "./namespaces";
 
 // Most elements have no attributes and no child elements, so they share these values.
 const NO_ATTRIBUTES = Object.freeze({});
@@ -27,7 +27,7 @@ const normalizeAttributes = (attributes) => {
  * Text keeps its entities until it is read, since much of a feed is never read, unless `isTextDecoded` is set.
  */
 export const createTreeBuilder = () => {
-    const document = { name: "", text: "", children: [], scope: createNamespaceScope() };
+    const document = { name: "", text: "", children: [], scope: createDocumentScope() };
     let current = document;
     let previousSibling = null;
     let depth = 0;

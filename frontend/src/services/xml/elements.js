@@ -1,5 +1,7 @@
 import { decodeHTML, DecodingMode } from "entities/decode";
 
+import { MAX_TEXT_LENGTH } from "./limits";
+
 export const VOID_HTML_ELEMENTS = new Set(["area", "br", "col", "embed", "hr", "img", "input", "meta", "param", "wbr"]);
 
 /** Escaped HTML consists mostly of these three entities, and the engine replaces them four times as fast. */
@@ -51,8 +53,11 @@ export const getAttribute = (element, name) => {
 };
 
 /** Returns the decoded and trimmed text of `element` up to its first child element, or "". */
-export const getText = (element) =>
-    element ? normalizeLineEndings((element.isTextDecoded ? element.text : decodeEntities(element.text)).trim()) : "";
+export const getText = (element) => {
+    if (!element) return "";
+    const text = element.text.length > MAX_TEXT_LENGTH ? element.text.slice(0, MAX_TEXT_LENGTH) : element.text;
+    return normalizeLineEndings((element.isTextDecoded ? text : decodeEntities(text)).trim());
+};
 
 /** Returns the approximate length of the content of `element`, without decoding it. */
 export const getContentLength = ({ text, children }) =>

@@ -32,15 +32,19 @@ const UNKNOWN_PREFIX = "unknown";
 
 const getCanonicalPrefix = (uri) => CANONICAL_PREFIXES.find(([, pattern]) => pattern.test(uri))?.[0] ?? UNKNOWN_PREFIX;
 
+/** Later declarations are ignored, which bounds memory. Real documents have a few distinct scopes. */
+const MAX_SCOPE_COUNT = 10_000;
+
 /**
- * `prefixes` maps declared to canonical prefixes; the key "" is the default namespace. `names` and `innerScopes` are
- * caches, since feeds repeat the same tags and declarations in every item.
+ * Returns the scope outside the root. `prefixes` maps declared to canonical prefixes, with the key "" for the default
+ * namespace. `names` and the shared `scopeByKey` are caches, since feeds repeat tags and declarations in every item.
  */
-export const createNamespaceScope = (parent = null, prefixes = new Map()) => ({
-    parent,
-    prefixes,
+export const createDocumentScope = () => ({
+    id: 0,
+    parent: null,
+    prefixes: new Map(),
     names: new Map(),
-    innerScopes: new Map(),
+    scopeByKey: new Map(),
 });
 
 const readPrefixes = (tagName, attributes) => {
@@ -56,10 +60,13 @@ const readPrefixes = (tagName, attributes) => {
 
 /** Returns the scope inside an element. `declarations` is the text of its xmlns attributes, and is the cache key. */
 export const extendNamespaceScope = (scope, tagName, attributes, declarations) => {
-    const key = `${tagName}${declarations}`;
-    if (!scope.innerScopes.has(key))
-        scope.innerScopes.set(key, createNamespaceScope(scope, readPrefixes(tagName, attributes)));
-    return scope.innerScopes.get(key);
+    const { scopeByKey } = scope;
+    const key = `${scope.id} ${tagName}${declarations}`;
+    if (!scopeByKey.has(key) && scopeByKey.size < MAX_SCOPE_COUNT) {
+        const prefixes = readPrefixes(tagName, attributes);
+        scopeByKey.set(key, { id: scopeByKey.size + 1, parent: scope, prefixes, names: new Map(), scopeByKey });
+    }
+    return scopeByKey.get(key) ?? scope;
 };
 
 /** An undeclared prefix stands for itself, because feeds use conventional prefixes without declaring them. */

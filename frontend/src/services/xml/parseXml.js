@@ -1,18 +1,24 @@
 import { createStrictTokenizer } from "./createStrictTokenizer";
-import { createTolerantTokenizer, escapeStrayBrackets } from "./createTolerantTokenizer";
+import { createTolerantTokenizer } from "./createTolerantTokenizer";
 import { createTreeBuilder } from "./createTreeBuilder";
+import { escapeStrayBrackets } from "./escapeStrayBrackets";
 
 const CHUNK_LENGTH = 32 * 1024;
+
+/** Ends the chunk with a tag where possible, which leaves nothing for the tokenizer to buffer. */
+const readChunk = (xml, startIndex) => {
+    const chunk = xml.slice(startIndex, startIndex + CHUNK_LENGTH);
+    return chunk.slice(0, chunk.lastIndexOf(">") + 1) || chunk;
+};
 
 function* buildTree(xml, createTokenizer) {
     const builder = createTreeBuilder();
     const tokenizer = createTokenizer(builder, xml);
     let startIndex = 0;
     while (startIndex < xml.length && !tokenizer.hasFailed() && !builder.getRoot()?.isClosed) {
-        // A chunk that ends with a tag leaves nothing for the tokenizer to buffer.
-        const endIndex = xml.indexOf(">", startIndex + CHUNK_LENGTH) + 1 || xml.length;
-        tokenizer.write(xml.slice(startIndex, endIndex));
-        startIndex = endIndex;
+        const chunk = readChunk(xml, startIndex);
+        tokenizer.write(chunk);
+        startIndex += chunk.length;
         yield;
     }
     if (!tokenizer.hasFailed()) tokenizer.end();
@@ -44,6 +50,6 @@ export function* parseXml(text, rootNames, repairXml = (xml) => xml) {
     const xml = text.slice(rootIndex);
     return (
         (yield* buildTree(xml, createStrictTokenizer)) ??
-        (yield* buildTree(escapeStrayBrackets(repairXml(xml)), createTolerantTokenizer))
+        (yield* buildTree(yield* escapeStrayBrackets(repairXml(xml)), createTolerantTokenizer))
     );
 }

@@ -6,6 +6,7 @@ import { resolveUrl } from "./resolveUrl";
 import { convertHtmlToPlainText, convertToPlainText } from "./text";
 
 const EMAIL_AND_NAME_PATTERN = /^[^\s@]+@\S+ ?\((.+)\)$|^([^<(]+)[<(][^\s@]+@\S+[>)]$/;
+const MAX_ADDRESS_LENGTH = 300;
 const HTML_TYPE_PATTERN = /html/i;
 
 /** Returns the first non-empty result of `readValue(element, baseUrl)` over the fields in `names`, or null. */
@@ -47,7 +48,7 @@ export const readDate = (element) => parseDate(getText(element));
 export const readPersonName = (element) => {
     const nameElement = element.children.length > 0 && (findChild(element, "atom:name") ?? findChild(element, "name"));
     const name = readPlainText(nameElement || element);
-    const match = name.includes("@") && EMAIL_AND_NAME_PATTERN.exec(name);
+    const match = name.length <= MAX_ADDRESS_LENGTH && name.includes("@") && EMAIL_AND_NAME_PATTERN.exec(name);
     return match ? (match[1] ?? match[2]).trim() : name;
 };
 

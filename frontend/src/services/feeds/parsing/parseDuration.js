@@ -17,7 +17,7 @@ const parseUnits = (text) => {
 
 /** Returns the seconds in "3723", "62:03", "1:02:03.5", "1h 2min 3s" or "PT1H2M3S", or null. */
 export const parseSeconds = (text) => {
-    if (!text || text.length > MAX_DURATION_LENGTH || text.startsWith("-")) return null;
+    if (!text || text.length > MAX_DURATION_LENGTH || text.startsWith("-") || text.includes("/")) return null;
     const seconds = parseClockTime(text);
     if (seconds !== null) return seconds;
     const normalizedText = text

@@ -22,16 +22,21 @@ const assertJsonWithinLimits = (text) => {
     }
 };
 
-const parseOrNull = (text) => {
+const STRING_OR_TRAILING_COMMA_PATTERN = /("(?:[^"\\]+|\\[^]?)*(?:"|$))|,(?=\s*[\]}])/g;
+
+/** Corrects the faults of JSON that a text template wrote: line breaks inside strings and trailing commas. */
+const repairJson = (text) => text.replace(/[\t\n\r]+/g, " ").replace(STRING_OR_TRAILING_COMMA_PATTERN, "$1");
+
+const parseOrNull = (getText) => {
     try {
-        return JSON.parse(text);
+        return JSON.parse(getText());
     } catch {
         return null;
     }
 };
 
-/** Returns the value in `text`, or null when it is not JSON. Unescaped line breaks and tabs in strings are accepted. */
+/** Returns the value in `text`, or null when it is not JSON. */
 export const parseJson = (text) => {
     assertJsonWithinLimits(text);
-    return parseOrNull(text) ?? parseOrNull(text.replace(/[\t\n\r]+/g, " "));
+    return parseOrNull(() => text) ?? parseOrNull(() => repairJson(text));
 };

@@ -28,11 +28,11 @@ const FALLBACK_BODY_FIELDS = ["media:description", "itunes:subtitle"];
 /** A later field replaces a better one only when it is this many times as long. */
 const LENGTH_RATIO_TO_REPLACE = 2;
 const BINARY_TYPE_PATTERN = /^(?:image|audio|video)\/|^application\/(?:pdf|octet-stream)/;
-const BASE64_PATTERN = /^(?:[a-z\d+/]{4})*(?:[a-z\d+/]{2}==|[a-z\d+/]{3}=)?$/i;
+const BASE64_PATTERN = /^[a-z\d+/]*={0,2}$/i;
 
 const decodeBase64 = (text) => {
     const base64 = text.replace(/\s/g, "");
-    if (!BASE64_PATTERN.test(base64)) return text;
+    if (base64.length % 4 !== 0 || !BASE64_PATTERN.test(base64)) return text;
     return decodeText(Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)));
 };
 

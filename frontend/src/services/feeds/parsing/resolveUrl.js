@@ -1,5 +1,7 @@
 const ABSOLUTE_URL_PATTERN = /^https?:\/\/[^\s/?#]+(?:[/?#]|$)/;
 const SUBSCRIPTION_SCHEME_PATTERN = /^(?:feed|itpc|pcast|podcast|rss):(?:\/\/)?(https?:\/\/)?/i;
+/** Each relative URL copies its base, so a very long base would multiply the size of a feed. */
+const MAX_BASE_URL_LENGTH = 1024;
 const WEB_PROTOCOLS = new Set(["http:", "https:"]);
 
 /** Returns `url` as an absolute http or https URL, or null when it is empty, invalid or has another scheme. */
@@ -7,6 +9,7 @@ export const resolveUrl = (url, baseUrl) => {
     if (!url) return null;
     // URL is implemented in JavaScript on a phone, so the common case avoids it.
     if (ABSOLUTE_URL_PATTERN.test(url) && !url.includes("\n")) return url;
+    if (baseUrl?.length > MAX_BASE_URL_LENGTH) return null;
     try {
         const { protocol, href } = new URL(/^www\./i.test(url) ? `https://${url}` : url, baseUrl ?? undefined);
         return WEB_PROTOCOLS.has(protocol) ? href : null;
