@@ -1,11 +1,17 @@
-import { EmptyState } from "../../src/components/common/EmptyState";
 import { Screen } from "../../src/components/common/Screen";
-import { TabHeader } from "../../src/components/common/TabHeader";
+import { FeedList } from "../../src/components/feeds/FeedList";
+import { FeedsHeader } from "../../src/components/feeds/FeedsHeader";
+import { NoFeedsState } from "../../src/components/feeds/NoFeedsState";
+import { useFeeds } from "../../src/hooks/useLibrary";
 
-const FeedsScreen = () => (
-    <Screen header={<TabHeader title="Feeds" />}>
-        <EmptyState icon="newspaper-outline" title="No feeds yet" message="Follow the sites and shows you like." />
-    </Screen>
-);
+const FeedsScreen = () => {
+    const feeds = useFeeds();
+
+    return (
+        <Screen header={<FeedsHeader feeds={feeds} />}>
+            {feeds.length > 0 ? <FeedList feeds={feeds} /> : <NoFeedsState />}
+        </Screen>
+    );
+};
 
 export default FeedsScreen;

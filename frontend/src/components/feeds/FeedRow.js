@@ -1,0 +1,60 @@
+import { useRouter } from "expo-router";
+import { memo } from "react";
+import { View } from "react-native";
+import { useUnreadCount } from "../../hooks/useLibrary";
+import { formatCount } from "../../utils/formatNumber";
+import { Artwork } from "../common/Artwork";
+import { CountBadge } from "../common/CountBadge";
+import { Icon } from "../common/Icon";
+import { Row } from "../common/Row";
+
+const ACCESSIBILITY_ACTIONS = [{ name: "edit", label: "Edit feed" }];
+
+const STATUS_ICONS = [
+    { field: "favorite", icon: "star", color: "textMuted", size: 13, label: "favorite" },
+    { field: "muted", icon: "volume-mute", color: "textMuted", size: 17, label: "muted" },
+    { field: "lastError", icon: "warning", color: "warning", size: 16, label: "couldn't refresh" },
+];
+
+export const FeedRow = memo(({ feed, isLast }) => {
+    const router = useRouter();
+    const unreadCount = useUnreadCount(feed.id);
+    const statuses = STATUS_ICONS.filter(({ field }) => feed[field]);
+    const labelParts = [
+        feed.title,
+        unreadCount > 0 && `${formatCount(unreadCount)} unread`,
+        ...statuses.map(({ label }) => label),
+    ];
+    const openEditor = () => router.push(`/edit-feed/${feed.id}`);
+
+    return (
+        <View className={`mx-4 overflow-hidden bg-card ${isLast ? "rounded-b-card" : "rounded-b-none"}`}>
+            {/* The padding keeps the row's separator inside the clipped area. */}
+            <View className="pt-px">
+                <Row
+                    title={feed.title}
+                    titleColor={feed.muted ? "textMuted" : "text"}
+                    numberOfLines={2}
+                    label={labelParts.filter(Boolean).join(", ")}
+                    leading={<Artwork url={feed.iconUrl} title={feed.title} size={24} />}
+                    accessory={
+                        <>
+                            {statuses.map(({ field, icon, color, size }) => (
+                                <View key={field} testID={`${field}-icon`}>
+                                    <Icon name={icon} color={color} size={size} />
+                                </View>
+                            ))}
+                            <CountBadge count={unreadCount} />
+                        </>
+                    }
+                    onPress={() => router.push({ pathname: "/items", params: { scope: "feed", id: feed.id } })}
+                    onLongPress={openEditor}
+                    accessibilityActions={ACCESSIBILITY_ACTIONS}
+                    onAccessibilityAction={openEditor}
+                />
+            </View>
+        </View>
+    );
+});
+
+FeedRow.displayName = "FeedRow";

@@ -1,0 +1,37 @@
+import { useRouter } from "expo-router";
+import { ScrollView } from "react-native";
+import { useAppStatus } from "../../hooks/useAppStatus";
+import { AppText } from "../common/AppText";
+import { EmptyState } from "../common/EmptyState";
+import { Touchable } from "../common/Touchable";
+
+export const NoFeedsState = () => {
+    const router = useRouter();
+    const isOffline = useAppStatus((status) => !status.isOnline);
+
+    return (
+        <ScrollView contentContainerClassName="grow justify-center pb-4" alwaysBounceVertical={false}>
+            <EmptyState
+                isInline
+                icon="newspaper-outline"
+                title="No feeds yet"
+                message="Follow the sites and podcasts you like. Only what you choose appears here."
+                action={{ label: "Discover", icon: "compass-outline", onPress: () => router.navigate("/discover") }}
+                secondaryAction={{
+                    label: "Add by URL",
+                    icon: "link-outline",
+                    isDisabled: isOffline,
+                    onPress: () => router.push("/add-feed"),
+                }}
+            />
+            <Touchable
+                className="-mt-5 min-h-touch justify-center self-center px-4"
+                onPress={() => router.navigate("/settings")}
+            >
+                <AppText variant="secondary" weight="medium" color="textMuted" className="text-center">
+                    Import an OPML file
+                </AppText>
+            </Touchable>
+        </ScrollView>
+    );
+};
