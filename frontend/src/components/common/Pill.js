@@ -6,6 +6,7 @@ import { Touchable } from "./Touchable";
 
 const VARIANTS = {
     neutral: { background: "bg-panel", color: "text" },
+    raised: { background: "bg-raised", color: "text" },
     tinted: { background: "bg-accent-soft", color: "accentText" },
     primary: { background: "bg-accent", color: "onAccent" },
 };

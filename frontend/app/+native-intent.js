@@ -1,0 +1,3 @@
+import { resolveSystemLink } from "../src/utils/resolveSystemLink";
+
+export const redirectSystemPath = ({ path }) => resolveSystemLink(path);

@@ -1,0 +1,44 @@
+import { expect } from "@playwright/test";
+
+import { buildRssFeed } from "../../dev/fixtures/buildFeeds.js";
+
+const HOUR_MS = 3_600_000;
+
+/** Returns an RSS document with the items "Story 1" (the oldest) to "Story <itemCount>". */
+export const buildStoryFeed = (title, itemCount) =>
+    buildRssFeed({
+        title,
+        items: Array.from({ length: itemCount }, (_, index) => ({
+            id: `story-${index + 1}`,
+            title: `Story ${index + 1}`,
+            summary: "A short report.",
+            publishedAt: Date.UTC(2026, 0, 1) + index * HOUR_MS,
+        })),
+    });
+
+export const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+
+export const getField = (page, name) => page.getByRole("textbox", { name, exact: true });
+
+/** Long-presses the row of the Feeds tab whose name contains `title`. */
+export const openFeedEditor = async (page, title) => {
+    await page.getByRole("button", { name: title }).click({ delay: 800 });
+    await expect(page.getByRole("heading", { name: "Edit Feed" })).toBeVisible();
+};
+
+export const pickOption = async (page, rowTitle, optionLabel) => {
+    await page.getByRole("button", { name: `${rowTitle}, ` }).click();
+    await page.getByRole("radio", { name: optionLabel }).click();
+    await expect(page.getByRole("radio")).toHaveCount(0);
+};
+
+/** Submits `address` on the Add Feed screen. */
+export const findFeed = async (page, address) => {
+    await getField(page, "Address").fill(address);
+    await getButton(page, "Find feed").click();
+};
+
+export const enterLogin = async (page, { username, password }) => {
+    await getField(page, "Username").fill(username);
+    await getField(page, "Password").fill(password);
+};

@@ -1,0 +1,71 @@
+import { useRouter } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+import { useAdapters, useAppStore, useServices } from "../../hooks/AppContext";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useAppStatus } from "../../hooks/useAppStatus";
+import { findFeedByAnyUrl } from "../../services/feeds/feedUrl";
+import { AppText } from "../common/AppText";
+import { Artwork } from "../common/Artwork";
+import { Pill } from "../common/Pill";
+import { Row } from "../common/Row";
+import { describeSourceError } from "../feeds/sourceFields";
+
+export const DirectoryRow = ({ entry, showsKind }) => {
+    const router = useRouter();
+    const { haptics } = useAdapters();
+    const { subscriptions } = useServices();
+    const feed = useAppStore("feeds", ({ feeds }) => findFeedByAnyUrl(feeds, entry.url));
+    const isOffline = useAppStatus((status) => !status.isOnline);
+    const [{ isAdding, error }, setAttempt] = useState({});
+    const failure = error && !feed ? describeSourceError(error) : null;
+    const failureText = failure && `${failure.title}. ${failure.message}`;
+    useAnnouncement(failureText);
+
+    const addFeed = async () => {
+        haptics.triggerImpact();
+        setAttempt({ isAdding: true });
+        try {
+            await subscriptions.subscribeToUrl(entry);
+            setAttempt({});
+        } catch (caughtError) {
+            setAttempt({ error: caughtError });
+        }
+    };
+
+    const action = feed ? (
+        <Pill
+            label="Added"
+            icon="checkmark"
+            accessibilityLabel={`Added ${entry.title}`}
+            accessibilityHint="Opens the feed"
+            onPress={() => router.push({ pathname: "/items", params: { scope: "feed", id: feed.id } })}
+        />
+    ) : (
+        <Pill
+            label="Add"
+            variant="tinted"
+            accessibilityLabel={`Add ${entry.title}`}
+            isLoading={isAdding}
+            isDisabled={isOffline}
+            onPress={addFeed}
+        />
+    );
+
+    return (
+        <View>
+            <Row
+                title={entry.title}
+                titleWeight="medium"
+                subtitle={showsKind && entry.kind === "podcast" ? `Podcast · ${entry.description}` : entry.description}
+                leading={<Artwork url={feed?.iconUrl} title={entry.title} size={40} />}
+                trailing={action}
+            />
+            {failureText && (
+                <AppText role="alert" variant="secondary" color="danger" className="pb-3 pl-[68px] pr-4">
+                    {failureText}
+                </AppText>
+            )}
+        </View>
+    );
+};

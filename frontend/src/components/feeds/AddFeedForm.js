@@ -1,0 +1,118 @@
+import { useRouter } from "expo-router";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { Keyboard } from "react-native";
+import { useServices } from "../../hooks/AppContext";
+import { usePendingAction } from "../../hooks/useAction";
+import { useAppStatus } from "../../hooks/useAppStatus";
+import { useFeedLookup } from "../../hooks/useFeedLookup";
+import { useToast } from "../../hooks/useToast";
+import { getHostname, normalizeFeedUrl, parseFeedAddress } from "../../services/feeds/feedUrl";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { DetailHeader } from "../common/DetailHeader";
+import { FormScreen } from "../common/FormScreen";
+import { Row } from "../common/Row";
+import { Section } from "../common/Section";
+import { AddressField } from "./AddressField";
+import { CategoryPickerRow } from "./CategoryPickerRow";
+import { FeedPreview, FeedPreviewSkeleton } from "./FeedPreview";
+import { LoginFields } from "./LoginFields";
+import { LookupError } from "./LookupError";
+import { getLogin } from "./sourceFields";
+
+const NO_LOGIN = { username: "", password: "" };
+
+export const AddFeedForm = ({ initialUrl }) => {
+    const router = useRouter();
+    const { categories, subscriptions } = useServices();
+    const { showMessage } = useToast();
+    const [runAction, isSubscribing] = usePendingAction();
+    const isOffline = useAppStatus((status) => !status.isOnline);
+    const { lookup, findFeed, clearLookup } = useFeedLookup();
+    const form = useForm({ defaultValues: { url: initialUrl, categoryName: null, ...NO_LOGIN } });
+    const [isLoginRequired, setIsLoginRequired] = useState(false);
+    const [wasLoginSent, setWasLoginSent] = useState(false);
+
+    const submitAddress = form.handleSubmit(async (values) => {
+        const login = getLogin(values);
+        Keyboard.dismiss();
+        setWasLoginSent(Boolean(login));
+        const { error } = await findFeed(values.url, login);
+        if (error?.code === "password-required") setIsLoginRequired(true);
+    });
+
+    const clearLogin = () => {
+        Object.entries(NO_LOGIN).forEach(([name, value]) => form.setValue(name, value));
+        setIsLoginRequired(false);
+    };
+
+    // A login is entered for one address and must not reach the site of the next one.
+    const handleAddressEdit = () => {
+        clearLookup();
+        clearLogin();
+    };
+
+    const selectChoice = ({ url }) => {
+        const pageUrl = parseFeedAddress(form.getValues("url")).url;
+        if (new URL(url).origin !== new URL(pageUrl).origin) clearLogin();
+        form.setValue("url", url);
+        submitAddress();
+    };
+
+    const subscribeToFeed = () =>
+        runAction(async () => {
+            const categoryName = form.getValues("categoryName");
+            const categoryId = categoryName ? categories.ensureCategory(categoryName) : null;
+            await subscriptions.subscribe(lookup.download, { categoryId });
+            showMessage(`Subscribed to ${lookup.download.parsedFeed.title ?? getHostname(lookup.download.url)}`);
+            router.dismissTo("/");
+        });
+
+    const footer = lookup.download ? (
+        <Button label="Subscribe" isLoading={isSubscribing} isDisabled={isOffline} onPress={subscribeToFeed} />
+    ) : (
+        !lookup.choices && (
+            <Button label="Find feed" isLoading={lookup.isLoading} isDisabled={isOffline} onPress={submitAddress} />
+        )
+    );
+
+    return (
+        <FormScreen header={<DetailHeader title="Add Feed" />} footer={footer}>
+            <AddressField
+                control={form.control}
+                hint={Object.keys(lookup).length === 0 ? "A website, a feed or a podcast." : undefined}
+                autoFocus={initialUrl === ""}
+                onEdit={handleAddressEdit}
+                onSubmitEditing={submitAddress}
+            />
+            {lookup.error && <LookupError error={lookup.error} hasLogin={wasLoginSent} />}
+            {isLoginRequired && !lookup.download && !lookup.choices && (
+                <LoginFields form={form} onSubmit={submitAddress} />
+            )}
+            {lookup.isLoading && !isLoginRequired && <FeedPreviewSkeleton />}
+            {lookup.choices && (
+                <Section title="This site has several feeds. Choose one.">
+                    {lookup.choices.map((choice) => (
+                        <Row
+                            key={choice.url}
+                            title={choice.title || getHostname(choice.url)}
+                            subtitle={normalizeFeedUrl(choice.url)}
+                            numberOfLines={2}
+                            hasChevron
+                            onPress={() => selectChoice(choice)}
+                        />
+                    ))}
+                </Section>
+            )}
+            {lookup.download && (
+                <>
+                    <FeedPreview download={lookup.download} />
+                    <Card>
+                        <CategoryPickerRow control={form.control} />
+                    </Card>
+                </>
+            )}
+        </FormScreen>
+    );
+};

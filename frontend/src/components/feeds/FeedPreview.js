@@ -1,0 +1,90 @@
+import { parseISO } from "date-fns/parseISO";
+import { useMemo } from "react";
+import { View } from "react-native";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { cleanImageUrl } from "../../services/content/cleanUrl";
+import { summarizeHtml } from "../../services/content/summarizeHtml";
+import { getHostname } from "../../services/feeds/feedUrl";
+import { compareNewestFirst } from "../../services/library/records";
+import { formatRelativeTime } from "../../utils/formatDate";
+import { AppText } from "../common/AppText";
+import { Artwork } from "../common/Artwork";
+import { Card } from "../common/Card";
+import { Row } from "../common/Row";
+import { Skeleton, SkeletonGroup } from "../common/Skeleton";
+
+const PREVIEW_ITEM_COUNT = 3;
+const MAX_TEXT_LENGTH = 200;
+
+/** Returns the latest items of `download` as `{ id, title, publishedAt }`, where an absent date is 0. */
+const getLatestItems = ({ url, parsedFeed }) =>
+    [...new Map(parsedFeed.items.map((item) => [item.id, item])).values()]
+        .map((item) => ({ ...item, publishedAt: item.publishedAt ? parseISO(item.publishedAt).getTime() : 0 }))
+        .sort(compareNewestFirst)
+        .slice(0, PREVIEW_ITEM_COUNT)
+        .map(({ id, title, excerptHtml, publishedAt }) => ({
+            id,
+            title: (title || summarizeHtml(excerptHtml, url).text || "Untitled").slice(0, MAX_TEXT_LENGTH),
+            publishedAt,
+        }));
+
+export const FeedPreview = ({ download }) => {
+    const now = useCurrentTime();
+    const items = useMemo(() => getLatestItems(download), [download]);
+    const { title, description, iconUrl, kind } = download.parsedFeed;
+    const hostname = getHostname(download.url);
+    const feedTitle = title?.slice(0, MAX_TEXT_LENGTH) || hostname;
+
+    return (
+        <Card>
+            <View className="gap-3 p-4">
+                <View className="flex-row items-center gap-3">
+                    <Artwork url={iconUrl && cleanImageUrl(iconUrl)} title={feedTitle} size={52} />
+                    <View className="flex-1">
+                        <AppText role="heading" aria-level={2} variant="heading" numberOfLines={3}>
+                            {feedTitle}
+                        </AppText>
+                        <AppText variant="secondary" color="textMuted" numberOfLines={1}>
+                            {`${kind === "podcast" ? "Podcast" : "Articles"} · ${hostname}`}
+                        </AppText>
+                    </View>
+                </View>
+                {Boolean(description) && (
+                    <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+                        {description.slice(0, MAX_TEXT_LENGTH)}
+                    </AppText>
+                )}
+            </View>
+            {items.map((item) => (
+                <Row
+                    key={item.id}
+                    title={item.title}
+                    titleWeight="medium"
+                    subtitle={item.publishedAt > 0 && formatRelativeTime(item.publishedAt, now)}
+                    numberOfLines={2}
+                />
+            ))}
+            {items.length === 0 && <Row title="Nothing has been published yet." titleColor="textMuted" />}
+        </Card>
+    );
+};
+
+export const FeedPreviewSkeleton = () => (
+    <Card>
+        <SkeletonGroup label="Looking for a feed" className="gap-6 p-4">
+            <View className="flex-row items-center gap-3">
+                <Skeleton className="h-[52px] w-[52px]" />
+                <View className="flex-1 gap-2.5">
+                    <Skeleton className="h-5 w-1/2" />
+                    <Skeleton className="h-3 w-2/3" />
+                </View>
+            </View>
+            {["w-11/12", "w-3/4", "w-5/6"].map((widthClass) => (
+                <View key={widthClass} className="gap-2.5">
+                    <Skeleton className={`h-4 ${widthClass}`} />
+                    <Skeleton className="h-3 w-16" />
+                </View>
+            ))}
+        </SkeletonGroup>
+    </Card>
+);
