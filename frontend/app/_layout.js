@@ -8,6 +8,9 @@ export { RootErrorBoundary as ErrorBoundary } from "../src/components/shell/Root
 // The anchor puts the tabs beneath a screen that is opened by a deep link.
 export const unstable_settings = { anchor: "(tabs)" };
 
+// From iOS 26 the back gesture starts anywhere on the screen by default, which would take over the swipes of rows.
+const SWIPEABLE_LIST_OPTIONS = { fullScreenGestureEnabled: false };
+
 const RootLayout = () => (
     <GestureHandlerRootView style={{ flex: 1 }}>
         <ThemeProvider>
@@ -15,6 +18,8 @@ const RootLayout = () => (
                 <Stack screenOptions={{ headerShown: false }}>
                     <Stack.Screen name="(tabs)" />
                     <Stack.Screen name="player" options={{ presentation: "modal", animation: "slide_from_bottom" }} />
+                    <Stack.Screen name="items" options={SWIPEABLE_LIST_OPTIONS} />
+                    <Stack.Screen name="search" options={SWIPEABLE_LIST_OPTIONS} />
                 </Stack>
             </StartupGate>
         </ThemeProvider>

@@ -30,11 +30,15 @@ export const createStores = (services) => {
         filters: createDerivedStore([lifecycle.store, library.filters], () => ({ filters: library.filters.getAll() })),
         unreadCounts: createRevisionStore([lifecycle.store, services.unreadCounts.table]),
         items: createRevisionStore([lifecycle.store, library.items]),
-        // Changes when an item joins or leaves a list, but not when one is read.
+        // Changes when an item joins or leaves a list, but not when one is read or saved.
         itemLists: createRevisionStore([
             lifecycle.store,
-            filterChanges(library.items, createFieldChangeTest(["key", "filterIds", "savedAt"])),
+            filterChanges(library.items, createFieldChangeTest(["key", "filterIds"])),
             filterChanges(library.feeds, createFieldChangeTest(["isSubscribed", "muted", "categoryId"])),
+        ]),
+        savedList: createRevisionStore([
+            lifecycle.store,
+            filterChanges(library.items, createFieldChangeTest(["savedAt"])),
         ]),
         ...createListeningStores(services),
         toast: createToastStore(),

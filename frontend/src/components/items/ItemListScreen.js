@@ -1,0 +1,74 @@
+import { useRouter } from "expo-router";
+import { useAppStatus } from "../../hooks/useAppStatus";
+import { useItemList } from "../../hooks/useItemList";
+import { useFeed } from "../../hooks/useLibrary";
+import { useListRefresh } from "../../hooks/useListRefresh";
+import { useScopeTitle } from "../../hooks/useScopeTitle";
+import { useSetting } from "../../hooks/useSettings";
+import { AppRefreshControl } from "../common/AppRefreshControl";
+import { DetailHeader } from "../common/DetailHeader";
+import { EmptyState } from "../common/EmptyState";
+import { Screen } from "../common/Screen";
+import { EmptyItemList } from "./EmptyItemList";
+import { FeedErrorNotice } from "./FeedErrorNotice";
+import { ItemList } from "./ItemList";
+import { ItemListHeader } from "./ItemListHeader";
+import { ItemListSkeleton } from "./ItemListSkeleton";
+
+const MissingListScreen = () => {
+    const router = useRouter();
+
+    return (
+        <Screen header={<DetailHeader />} hasMiniPlayer>
+            <EmptyState
+                icon="help-circle-outline"
+                title="List not found"
+                message="Its feed, category or filter has been deleted."
+                action={{ label: "Go to Feeds", onPress: () => router.dismissTo("/") }}
+            />
+        </Screen>
+    );
+};
+
+const ExistingListScreen = ({ scope, title }) => {
+    const router = useRouter();
+    const { items, listKey, removeReadItems } = useItemList(scope);
+    const [refreshFeeds, isRefreshing] = useListRefresh(scope);
+    const feed = useFeed(scope.type === "feed" ? scope.id : null);
+    const isOnline = useAppStatus((status) => status.isOnline);
+    const marksReadOnScroll = useSetting("markReadOnScroll");
+
+    const refreshList = () => {
+        removeReadItems();
+        refreshFeeds();
+    };
+    const editFeed = feed && (() => router.push({ pathname: "/edit-feed/[id]", params: { id: feed.id } }));
+    const commandProps = { isRefreshing, onRefresh: refreshList, onEditFeed: editFeed };
+    const showsErrorNotice = Boolean(feed?.lastError) && items?.length > 0;
+
+    return (
+        <Screen header={<ItemListHeader scope={scope} title={title} items={items} {...commandProps} />} hasMiniPlayer>
+            {items ? (
+                <ItemList
+                    key={listKey}
+                    items={items}
+                    scope={scope}
+                    dayField="publishedAt"
+                    marksReadOnScroll={marksReadOnScroll}
+                    header={showsErrorNotice ? <FeedErrorNotice message={feed.lastError} {...commandProps} /> : null}
+                    emptyState={<EmptyItemList scope={scope} feedError={feed?.lastError} {...commandProps} />}
+                    refreshControl={
+                        <AppRefreshControl enabled={isOnline} refreshing={isRefreshing} onRefresh={refreshList} />
+                    }
+                />
+            ) : (
+                <ItemListSkeleton />
+            )}
+        </Screen>
+    );
+};
+
+export const ItemListScreen = ({ scope }) => {
+    const title = useScopeTitle(scope);
+    return title === null ? <MissingListScreen /> : <ExistingListScreen scope={scope} title={title} />;
+};
