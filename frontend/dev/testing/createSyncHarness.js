@@ -41,7 +41,7 @@ export const createSyncHarness = (serverOptions) => {
 
     const addDevice = async ({ clockSkewMs = 0, starts = true, ...overrides } = {}) => {
         const { writeFaults, keyValueStorage, fileStorage, secretStorage } = createFakeAdapters();
-        const deviceClock = { getTime: () => clock.getTime() + clockSkewMs };
+        const deviceClock = { ...clock, getTime: () => clock.getTime() + clockSkewMs };
         const device = {
             /** `(request, forwardToServer)` → response. Tests replace it to simulate failures. */
             handleSyncRequest: forwardToServer,

@@ -11,3 +11,6 @@ const selectStatus = ({ isEnabled, isPaused, isSyncing, lastSyncAt }) => ({
 
 /** Returns `{ isEnabled, isPaused, isSyncing, lastSyncAt }`. */
 export const useSyncStatus = () => useAppStore("sync", useShallow(selectStatus));
+
+/** Returns the status and `{ error, progress, skippedRecordCount, syncKey, serverUrl, wasDataDeleted }`. */
+export const useSyncDetails = () => useAppStore("sync", (state) => state);

@@ -1,4 +1,5 @@
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
+import { parseISO } from "date-fns/parseISO";
 
 import { getExpiresAt, isFeedSource, isValidRecord, parseRecordKey } from "./recordTypes";
 
@@ -35,7 +36,7 @@ export const createRecordCodec = ({ replica: { ledger, itemFinder, itemSnapshots
     /** Returns `{ key, updatedAt, value, snapshot? }`, or null when `record` cannot be decrypted or is malformed. */
     const decodeRecord = async (record, yieldIfDue) => {
         try {
-            const header = { id: record.id, type: record.type, updatedAt: Date.parse(record.updatedAt) };
+            const header = { id: record.id, type: record.type, updatedAt: parseISO(record.updatedAt).getTime() };
             const { key, value, snapshot } = await cipher.decryptPayload(header, record.payload, yieldIfDue);
             const isValid = isValidRecord(record.type, { key, value }) && (!snapshot || isValidSnapshot(snapshot));
             return isValid ? { key, value, snapshot, updatedAt: header.updatedAt } : null;

@@ -131,6 +131,7 @@ export const createSync = (services) => {
     return {
         runStore: runner.store,
         keyStore,
+        loadSyncKey,
         getServerUrl,
         getPendingCount: replica.ledger.getPendingCount,
         syncNow: runner.syncNow,

@@ -1,3 +1,4 @@
+import { parseISO } from "date-fns/parseISO";
 import createClient from "openapi-fetch";
 
 import { createAppError } from "../../utils/createAppError";
@@ -24,7 +25,7 @@ const createResponseError = ({ status, headers }, body, now) => {
     return createAppError(code, `The sync server answered with status ${status}`, {
         status,
         retryAfter: parseRetryAfter(headers.get("retry-after"), now),
-        serverTime: Date.parse(body?.serverTime),
+        serverTime: parseISO(body?.serverTime ?? "").getTime(),
         rejectedIds: body?.code ? (body.errors ?? []).map((error) => error.recordId).filter(Boolean) : [],
     });
 };

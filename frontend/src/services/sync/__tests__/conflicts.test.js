@@ -61,7 +61,7 @@ describe("last write wins", () => {
         phone.adapters.fetch.requests.length = 0;
         await saveItem(phone, "First");
         await phone.runSync();
-        expect(Date.parse(listRecords(server, "savedItem")[0].updatedAt)).toBe(clock.getTime());
+        expect(listRecords(server, "savedItem")[0].updatedAt).toBe(new Date(clock.getTime()).toISOString());
         expect(phone.adapters.fetch.requests.filter(({ method }) => method === "POST")).toHaveLength(1);
     });
 

@@ -1,0 +1,62 @@
+import { TEST_SYNC_KEY } from "../../dev/testSyncKey.js";
+import { expect, test } from "../support/test.js";
+
+const SERVER_URL = "https://sync.example";
+
+/** Makes the fixture site answer at SERVER_URL like a server with an empty data set. */
+const serveEmptyDataSet = (site) => {
+    const page = { records: [], nextSince: "1970-01-01T00:00:00Z", hasMore: false, generationId: "1" };
+    site.setRoute(`${SERVER_URL}/sync/pull`, { body: JSON.stringify(page) });
+    site.setRoute(`${SERVER_URL}/sync/push`, { body: JSON.stringify({ acceptedCount: 0 }) });
+};
+
+const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
+
+test("sync set-up and joining", async ({ app, page, site }) => {
+    await app.open("/settings/sync");
+    await expect(page.getByText("One library, every device")).toBeVisible();
+    await app.captureScreen("sync-setup");
+
+    await pressButton(page, "I have a key");
+    await page.getByRole("textbox", { name: "Sync key" }).fill(TEST_SYNC_KEY.replace("V", "W"));
+    await pressButton(page, "Join");
+    await expect(page.getByText("That key has a typo")).toBeVisible();
+    await app.captureScreen("sync-join-mistyped");
+
+    serveEmptyDataSet(site);
+    await app.open(`/join-sync?key=${TEST_SYNC_KEY}&server=${SERVER_URL}`);
+    await pressButton(page, "Join");
+    await expect(page.getByText("Join this sync?")).toBeVisible();
+    await app.captureScreen("sync-join-confirmation");
+
+    await pressButton(page, "Join and merge");
+    await expect(page.getByText("Sync is on")).toBeVisible();
+    await app.evaluate(({ adapters }) => adapters.secretStorage.deleteSecret("sync-key"));
+    await app.open("/settings/sync");
+    await expect(page.getByText("no longer has its sync key")).toBeVisible();
+    await app.captureScreen("sync-key-missing");
+});
+
+test("sync status", async ({ app, page, site }) => {
+    serveEmptyDataSet(site);
+    await app.open("/settings/sync");
+    await pressButton(page, "Create a sync key");
+    await expect(page.getByText("Sync is on")).toBeVisible();
+    await app.captureScreen("sync-on");
+
+    await page.getByRole("button", { name: "Add a device" }).click();
+    await app.captureScreen("sync-key");
+    await pressButton(page, "Close");
+
+    site.setRoute(`${SERVER_URL}/sync/pull`, { status: 503 });
+    await pressButton(page, "Sync now");
+    await expect(page.getByText("Sync paused")).toBeVisible();
+    await app.captureScreen("sync-paused");
+
+    await page.getByRole("switch", { name: "Sync this device" }).click();
+    await expect(page.getByText("Sync is off")).toBeVisible();
+    await app.captureScreen("sync-off");
+
+    await pressButton(page, "Delete data on the server");
+    await app.captureScreen("sync-delete-confirmation");
+});
