@@ -32,6 +32,8 @@ const createPlatformProject = (platform) => ({
     testMatch: ["<rootDir>/**/__tests__/**/*.test.js"],
     // The config plugin tests generate both native projects, so one preset runs them.
     testPathIgnorePatterns: ["/node_modules/", ...(platform === "ios" ? [] : ["<rootDir>/plugins/"])],
+    // Reanimated's mock imports its real entry point, which loads only with this resolver.
+    resolver: "react-native-reanimated/jest/resolver",
     setupFiles: ["<rootDir>/dev/testing/mockNativeModules.js"],
     transform: {
         // The preset looks for a Babel configuration in the working directory, which is the repository root.

@@ -3,7 +3,7 @@ import { snapToStep } from "../../utils/snapToStep";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 
-/** Its buttons are named "Decrease <label>" and "Increase <label>". */
+/** Its buttons are named "Decrease <label>" and "Increase <label>". `isInverse` is for use on the "inverse" color. */
 export const Stepper = ({
     label,
     value,
@@ -12,26 +12,29 @@ export const Stepper = ({
     step = 1,
     formatValue = String,
     textVariant = "heading",
+    isInverse = false,
     onChange,
     className = "",
 }) => {
     const changeBy = (delta) => onChange(snapToStep(value + delta, { min, max, step }));
+    const color = isInverse ? "onInverse" : "text";
+    const buttonProps = { color, variant: isInverse ? "plain" : "filled" };
 
     return (
         <View className={`flex-row items-center justify-between gap-2 ${className}`}>
             <IconButton
                 icon="remove"
-                variant="filled"
+                {...buttonProps}
                 label={`Decrease ${label}`}
                 isDisabled={value <= min}
                 onPress={() => changeBy(-step)}
             />
-            <AppText aria-live="polite" variant={textVariant} isTabular className="min-w-12 text-center">
+            <AppText aria-live="polite" variant={textVariant} color={color} isTabular className="min-w-12 text-center">
                 {formatValue(value)}
             </AppText>
             <IconButton
                 icon="add"
-                variant="filled"
+                {...buttonProps}
                 label={`Increase ${label}`}
                 isDisabled={value >= max}
                 onPress={() => changeBy(step)}

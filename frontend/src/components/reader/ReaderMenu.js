@@ -57,6 +57,7 @@ export const ReaderMenu = ({ session }) => {
         <>
             <IconButton
                 icon="ellipsis-horizontal"
+                color="onInverse"
                 label="More actions"
                 isLoading={isPending}
                 onPress={() => setIsVisible(true)}

@@ -23,7 +23,8 @@ const FontSizeControls = ({ onDone }) => {
                 label="font size"
                 value={fontSize}
                 {...FONT_SIZE_RANGE}
-                className="mr-4"
+                isInverse
+                className="mr-2"
                 onChange={(value) => runAction(() => settings.setSetting("fontSize", value))}
             />
             <IconButton icon="checkmark" variant="primary" label="Done" onPress={onDone} />
@@ -49,13 +50,19 @@ const ArticleControls = ({ session, onEditFontSize }) => {
         <>
             <IconButton
                 icon={item.saved ? "bookmark" : "bookmark-outline"}
-                color={item.saved ? "accentText" : "text"}
+                color={item.saved ? "inverseAccent" : "onInverse"}
                 label={item.saved ? "Unsave" : "Save"}
                 onPress={toggleSaved}
             />
-            <IconButton icon="open-outline" label="Open original" isDisabled={!url} onPress={() => openLink(url)} />
-            <IconButton icon="share-outline" label="Share" isDisabled={!url} onPress={shareLink} />
-            <IconButton icon="text" label="Font size" onPress={onEditFontSize} />
+            <IconButton
+                icon="open-outline"
+                color="onInverse"
+                label="Open original"
+                isDisabled={!url}
+                onPress={() => openLink(url)}
+            />
+            <IconButton icon="share-outline" color="onInverse" label="Share" isDisabled={!url} onPress={shareLink} />
+            <IconButton icon="text" color="onInverse" label="Font size" onPress={onEditFontSize} />
             <ReaderMenu session={session} />
         </>
     );
@@ -70,7 +77,7 @@ export const ReaderToolbar = ({ session }) => {
             <View
                 role="toolbar"
                 aria-label="Article actions"
-                className="flex-row items-center gap-1.5 rounded-full border border-track bg-card p-1.5"
+                className="flex-row items-center gap-1.5 rounded-full bg-inverse px-2 py-1.5"
             >
                 {isEditingFontSize ? (
                     <FontSizeControls onDone={() => setIsEditingFontSize(false)} />

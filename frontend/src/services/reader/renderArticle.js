@@ -31,7 +31,7 @@ const NOTICE_RENDERERS = {
     loading: () => `<div class="notice loading" role="status" dir="ltr">Loading full article…</div>`,
     offline: () => `<div class="notice" role="status" dir="ltr">
 <strong>Full text unavailable offline</strong>
-<p>It will load when you're back online.</p>
+<p>This is the excerpt from the feed.</p>
 </div>`,
     failed: (item, index) => `<div class="notice" role="status" dir="ltr">
 <strong>Couldn't load the full article</strong>

@@ -70,11 +70,12 @@ export const CONTENT_CSS = `
 
 .content .table-scroller { margin: 1.5em 0; overflow-x: auto; }
 .content table { min-width: 100%; border-collapse: collapse; font: 0.8rem / 1.4 var(--sans); font-variant-numeric: tabular-nums; }
-.content :is(th, td) { padding: 0.65em 0; padding-inline-end: 1.2em; border-bottom: 1px solid var(--color-border); text-align: start; vertical-align: top; }
+.content :is(th, td) { padding: 0.65em 0; padding-inline-end: 1em; border-bottom: 1px solid var(--color-border); text-align: start; vertical-align: top; }
 .content :is(th, td):last-child { padding-inline-end: 0; }
 .content :is(th, td) > :is(p, img) { margin: 0.3em 0; }
 .content th { font-weight: 600; color: var(--color-text); border-bottom-color: var(--color-track); }
-.content .long-cell { min-width: 11em; }
+.content .long-cell { min-width: 10em; }
+.content .short-cell { white-space: nowrap; }
 .content .layout-table, .content .layout-table > :is(tbody, tr), .content .layout-table > tbody > tr,
 .content .layout-table > tbody > tr > td { display: block; padding: 0; border: 0; font: inherit; }
 

@@ -3,7 +3,7 @@
 /** Defines `postToApp` and `prepareContent`, and handles taps and image loads, in both the Reader and show notes. */
 export const CONTENT_SCRIPT = String.raw`
 const MAX_ICON_SIZE = 72;
-const LONG_CELL_LENGTH = 24;
+const MAX_SHORT_CELL_LENGTH = 18;
 const IMAGE_LINK_PATTERN = /\.(avif|gif|jpe?g|png|svg|webp)([?#]|$)/i;
 
 const postToApp = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
@@ -31,8 +31,8 @@ const prepareTable = (table) => {
     const rows = Array.from(table.rows);
     const isLayoutTable = table.querySelector("table") || rows.every((row) => row.cells.length < 2);
     if (isLayoutTable) return table.classList.add("layout-table");
-    for (const cell of table.querySelectorAll("td")) {
-        cell.classList.toggle("long-cell", cell.textContent.trim().length > LONG_CELL_LENGTH);
+    for (const cell of table.querySelectorAll("td, th")) {
+        cell.className = cell.textContent.trim().length > MAX_SHORT_CELL_LENGTH ? "long-cell" : "short-cell";
     }
     const scroller = document.createElement("div");
     scroller.className = "table-scroller";

@@ -23,10 +23,11 @@ html {
 html, body { margin: 0; overflow-anchor: none; }
 html.notes { background: var(--color-background); color: var(--color-text-secondary); font-family: var(--sans); }
 .notes body { display: flow-root; overflow: hidden; line-height: 1.55; letter-spacing: -0.011em; }
-.reader body::after {
-    content: ""; position: fixed; inset: auto 0 0; height: ${SPACING.xl}px; pointer-events: none;
+.reader body::before, .reader body::after {
+    content: ""; position: fixed; z-index: 1; inset: auto 0 0; height: ${TOOLBAR_CLEARANCE}px; pointer-events: none;
     background: linear-gradient(transparent, var(--color-reader-background));
 }
+.reader body::before { inset: 0 0 auto; height: ${SPACING.sm}px; transform: scaleY(-1); }
 
 .slot { display: flow-root; overflow: hidden; }
 /* The last article can be scrolled to the top even when it is shorter than the screen. */
