@@ -7,7 +7,7 @@ import { PHONE_VIEWPORT } from "./support/viewports.js";
 process.env.E2E_RUN_ID ??= String(process.pid);
 
 export default defineConfig({
-    globalSetup: "./support/exportPreview.js",
+    globalSetup: ["./support/exportPreview.js", "./support/buildSilenceProgram.js"],
     outputDir: `test-results/${process.env.E2E_RUN_ID}`,
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),

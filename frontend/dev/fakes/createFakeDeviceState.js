@@ -1,15 +1,6 @@
-const INITIAL_TIME_MS = Date.UTC(2027, 0, 10, 12);
+import { createEmitter } from "../../src/utils/createEmitter";
 
-const createEmitter = () => {
-    const listeners = new Set();
-    return {
-        subscribe: (listener) => {
-            listeners.add(listener);
-            return () => listeners.delete(listener);
-        },
-        emit: (value) => [...listeners].forEach((listener) => listener(value)),
-    };
-};
+const INITIAL_TIME_MS = Date.UTC(2027, 0, 10, 12);
 
 export const createFakeNetwork = () => {
     const { subscribe, emit } = createEmitter();

@@ -7,16 +7,17 @@ import { promisify } from "node:util";
 
 import { buildRemoveSilence } from "../../../modules/silence-removal/tools/buildNative.mjs";
 
-let programPath;
+/** Builds `remove_silence` once. Child processes inherit its path, so parallel test workers do not run CMake. */
+export const ensureRemoveSilenceProgram = () => (process.env.REMOVE_SILENCE_PROGRAM ??= buildRemoveSilence());
 
-/** The server side of `createPreviewSilenceProcessor`. The first request builds `remove_silence` with CMake. */
+/** The server side of `createPreviewSilenceProcessor`. */
 export const handleRemoveSilence = async (request, response) => {
     const thresholdDbfs = Number(new URL(request.url).searchParams.get("threshold"));
     const directory = await mkdtemp(path.join(tmpdir(), "dogear-silence-"));
     const [inputPath, outputPath] = ["input.wav", "output.wav"].map((name) => path.join(directory, name));
     try {
         await writeFile(inputPath, request);
-        programPath ??= buildRemoveSilence();
+        const programPath = ensureRemoveSilenceProgram();
         const { stdout } = await promisify(execFile)(programPath, [inputPath, outputPath, String(thresholdDbfs)]);
         const cutListLine = `${JSON.stringify(JSON.parse(stdout))}\n`;
         response.end(Buffer.concat([Buffer.from(cutListLine), await readFile(outputPath)]));

@@ -65,11 +65,12 @@ const setUpPlayer = async () => {
     });
 };
 
-const toTrackMetadata = ({ title, artist, album, durationSec, artworkUri }) => ({
+const toTrackMetadata = ({ title, artist, album, durationSec, elapsedSec, artworkUri }) => ({
     title,
     artist,
     album,
     ...(durationSec > 0 && { duration: durationSec }),
+    ...(elapsedSec >= 0 && { elapsedTime: elapsedSec }),
     // Android crashes on an empty artwork string.
     ...(artworkUri && { artwork: artworkUri }),
 });
@@ -134,7 +135,7 @@ export const createTrackPlayer = () => {
         if (!playWhenReady || nativeState !== State.Paused) emitStatus();
     });
     TrackPlayer.addEventListener(Event.PlaybackProgressUpdated, ({ position, duration }) => {
-        if (!isLoaded || nativeState !== State.Playing || isStalePosition(position)) return;
+        if (!isLoaded || getStatus(nativeState, playWhenReady) !== "playing" || isStalePosition(position)) return;
         emit({ type: "progress", positionSec: position, durationSec: duration > 0 ? duration : 0 });
     });
     TrackPlayer.addEventListener(Event.RemoteDuck, ({ paused }) => {

@@ -48,7 +48,8 @@ const readBody = async (response, maxBytes, onProgress) => {
 
 /** The one boundary for GET requests to feeds and sites: no cookies, checked redirects, timeouts and size limits. */
 export const createHttpClient = ({ adapters, connectivity }) => {
-    const followRedirects = async ({ url: requestUrl, headers, credentials, maxBytes }, signal, onProgress) => {
+    const followRedirects = async (request, signal, onProgress) => {
+        const { url: requestUrl, headers, credentials, maxBytes, skipsBody } = request;
         let url = parseHttpUrl(requestUrl);
         let permanentUrl = url;
         for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount++) {
@@ -75,15 +76,15 @@ export const createHttpClient = ({ adapters, connectivity }) => {
                 contentType: response.headers.get("content-type"),
                 etag: response.headers.get("etag"),
                 lastModified: response.headers.get("last-modified"),
-                bytes: isNotModified ? new Uint8Array() : await readBody(response, maxBytes, onProgress),
+                bytes: isNotModified || skipsBody ? new Uint8Array() : await readBody(response, maxBytes, onProgress),
             };
         }
         throw createAppError("too-many-redirects", `More than ${MAX_REDIRECT_COUNT} redirects`);
     };
 
     /**
-     * Fetches `{ url, maxBytes, headers?, credentials? }`. In the result, `url` is the final URL, and `permanentUrl`
-     * the last one that was reached through permanent redirects alone.
+     * Fetches `{ url, maxBytes, headers?, credentials?, skipsBody? }`. In the result, `url` is the final URL, and
+     * `permanentUrl` the last one that was reached through permanent redirects alone.
      */
     const fetchResource = async (request) => {
         connectivity.assertOnline();

@@ -62,7 +62,10 @@ export const createPlayback = (services) => {
         return transport.unload();
     };
 
-    const findNextItem = () => queue.listItems().find(audioSources.isPlayable);
+    const findPlayableItem = () => queue.listItems().find(audioSources.isPlayable);
+
+    // Offline with nothing downloaded, the first entry is chosen so that the user sees why it does not play.
+    const findNextItem = () => findPlayableItem() ?? queue.listItems()[0];
 
     const resume = async () => {
         if (store.getState().itemKey !== null) await transport.play();
@@ -97,13 +100,13 @@ export const createPlayback = (services) => {
         isCurrent(itemKey) && isActiveStatus(store.getState().status) ? transport.pause() : play(itemKey);
 
     const skipToNext = async () => {
-        const nextItem = findNextItem() ?? queue.listItems()[0];
+        const nextItem = findNextItem();
         if (nextItem) await play(nextItem.key);
     };
 
     /** Leaves the current episode for the next queue entry, which is only cued unless `shouldPlay` is set. */
     const advanceQueue = (shouldPlay) => {
-        const nextItem = findNextItem() ?? queue.listItems()[0];
+        const nextItem = findNextItem();
         if (!nextItem) return stop();
         setCurrentItem(nextItem);
         // The previous episode continues until the next has loaded: iOS suspends a background app that is silent.
@@ -111,7 +114,7 @@ export const createPlayback = (services) => {
     };
 
     const setPlayed = async (itemKey, isPlayed) => {
-        if (!isPlayed) return void (await itemStates.setRead([itemKey], false));
+        if (!isPlayed) return itemStates.setRead([itemKey], false);
         const writePromise = markPlayed(itemKey);
         if (isCurrent(itemKey)) {
             transport.stopOutput();
@@ -138,7 +141,7 @@ export const createPlayback = (services) => {
         if (!isNearEnd) return;
         markCurrentPlayed();
         const playsToEnd = settings.getSetting("playToEnd") || sleepTimer?.isEndOfEpisode;
-        if (!playsToEnd && isActiveStatus(status) && findNextItem()) advanceQueue(true);
+        if (!playsToEnd && isActiveStatus(status) && findPlayableItem()) advanceQueue(true);
     };
 
     const handleEnded = ({ isPlayRequested }) => {

@@ -24,6 +24,7 @@ export const publishNowPlaying = ({ adapters, library, httpClient, playbackStore
             ...getMetadata(library, state),
             // The system's scrubber runs in the timeline of the loaded file.
             durationSec: source.timeline?.outputDurationSec ?? state.durationSec,
+            elapsedSec: source.timeline?.toOutputSec(state.positionSec) ?? state.positionSec,
             artworkUri: artwork.uri,
         };
         // The next update replaces one that the system refused.

@@ -127,6 +127,7 @@ describe("lock screen and car", () => {
             artist: "9:58 left · The Show",
             album: "The Show",
             durationSec: 600,
+            elapsedSec: 2,
             artworkUri: expect.stringMatching(/^file:\/\/\/cacheStorage\/artwork\//),
         });
     });

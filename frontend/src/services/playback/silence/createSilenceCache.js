@@ -6,8 +6,8 @@ import { parseJson } from "../../feeds/parsing/parseJson";
 import { createTimeline } from "./createTimeline";
 
 const DIRECTORY = "silence";
-// Entry names, most recently used first. The file storage has no modification times.
-const USAGE_PATH = "silence-usage.txt";
+// Entry names, most recently prepared first. The file storage has no modification times.
+const INDEX_PATH = "silence-index.txt";
 export const MAX_CACHE_BYTES = 500 * 1024 * 1024;
 
 const getEntryName = (item, thresholdDbfs) => `${item.key}_${getFingerprint(item.enclosureUrl)}_${-thresholdDbfs}`;
@@ -23,9 +23,9 @@ export const createSilenceCache = ({ adapters, library, downloads, streamResolve
     // Jobs run one at a time, so that eviction never sees the files of a running job.
     const runExclusively = pLimit(1);
 
-    const readUsage = async () => (await cacheStorage.readText(USAGE_PATH))?.split("\n") ?? [];
+    const readIndex = async () => (await cacheStorage.readText(INDEX_PATH))?.split("\n") ?? [];
 
-    const writeUsage = (entryNames) => cacheStorage.writeText(USAGE_PATH, [...new Set(entryNames)].join("\n"));
+    const writeIndex = (entryNames) => cacheStorage.writeText(INDEX_PATH, [...new Set(entryNames)].join("\n"));
 
     /** Returns the source that plays `item` without silence, or null when it has not been prepared. */
     const findSource = async (item, thresholdDbfs) => {
@@ -41,7 +41,7 @@ export const createSilenceCache = ({ adapters, library, downloads, streamResolve
     const evictEntries = async (newEntryName) => {
         const keptNames = [];
         let byteCount = 0;
-        for (const entryName of new Set([newEntryName, ...(await readUsage())])) {
+        for (const entryName of new Set([newEntryName, ...(await readIndex())])) {
             const [itemKey] = entryName.split("_");
             const entryByteCount = (await cacheStorage.getSize(getAudioPath(entryName))) ?? 0;
             const isRequired = entryName === newEntryName || itemKey === playbackStore.getState().itemKey;
@@ -50,7 +50,7 @@ export const createSilenceCache = ({ adapters, library, downloads, streamResolve
             keptNames.push(entryName);
             byteCount += entryByteCount;
         }
-        await writeUsage(keptNames);
+        await writeIndex(keptNames);
         const keptPaths = new Set(keptNames.flatMap((name) => [getAudioPath(name), getCutListPath(name)]));
         for (const fileName of await cacheStorage.listFiles(DIRECTORY)) {
             if (!keptPaths.has(`${DIRECTORY}/${fileName}`)) await cacheStorage.deleteFile(`${DIRECTORY}/${fileName}`);

@@ -150,7 +150,7 @@ test("a download is the input, with no network", async () => {
 });
 
 describe("cache", () => {
-    test("the least recently used files are evicted at the size limit", async () => {
+    test("the oldest files are evicted at the size limit", async () => {
         const { keys, playFor, adapters, listCachedKeys } = await createHarness();
         const { getSize } = adapters.cacheStorage;
         adapters.cacheStorage.getSize = async (path) => (await getSize(path)) && MAX_CACHE_BYTES / 2;

@@ -1,0 +1,1 @@
+export const getEpisodeTitle = (item) => item.title || "Untitled episode";
