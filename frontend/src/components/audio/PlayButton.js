@@ -1,13 +1,14 @@
 import { useEpisodeStatus } from "../../hooks/usePlayback";
 import { useTransportControls } from "../../hooks/useTransportControls";
+import { isActiveStatus } from "../../services/playback/createPlaybackStore";
+import { getEpisodeTitle } from "../../services/playback/getEpisodeTitle";
 import { IconButton } from "../common/IconButton";
-import { getEpisodeTitle } from "./episodeText";
 
 /** The round button that plays or pauses the episode `item`. Remaining props go to the IconButton. */
 export const PlayButton = ({ item, isTitleInLabel = true, ...buttonProps }) => {
     const status = useEpisodeStatus(item.key);
     const { togglePlayback } = useTransportControls();
-    const isActive = status === "playing" || status === "buffering";
+    const isActive = isActiveStatus(status);
     const commandLabel = isActive ? "Pause" : "Play";
 
     return (

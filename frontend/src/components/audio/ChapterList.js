@@ -1,0 +1,33 @@
+import { formatClockTime } from "../../utils/formatDuration";
+import { AppText } from "../common/AppText";
+import { Icon } from "../common/Icon";
+import { Row } from "../common/Row";
+
+export const getChapterTitle = (chapter, index) => chapter.title || `Chapter ${index + 1}`;
+
+/** One Row per chapter. `currentIndex` is -1 when none is playing. `onSelect` receives the start in seconds. */
+export const ChapterList = ({ chapters, currentIndex, onSelect }) =>
+    chapters.map((chapter, index) => {
+        const isCurrent = index === currentIndex;
+        const title = getChapterTitle(chapter, index);
+        const startText = formatClockTime(chapter.startSec);
+        return (
+            <Row
+                key={index}
+                title={title}
+                label={[title, startText, isCurrent && "current chapter"].filter(Boolean).join(", ")}
+                titleColor={isCurrent ? "accentText" : "text"}
+                titleWeight={isCurrent ? "semibold" : "regular"}
+                hasSeparator={index > 0}
+                accessory={
+                    <>
+                        {isCurrent && <Icon name="material:volume-high" size={18} color="accentText" />}
+                        <AppText variant="secondary" color="textMuted" isTabular>
+                            {startText}
+                        </AppText>
+                    </>
+                }
+                onPress={() => onSelect(chapter.startSec)}
+            />
+        );
+    });

@@ -1,0 +1,51 @@
+import { useRouter } from "expo-router";
+import { memo } from "react";
+import { View } from "react-native";
+import { RADII, SPACING } from "../../../constants/theme";
+import { useUnreadCount } from "../../../hooks/useLibrary";
+import { AppText } from "../../common/AppText";
+import { Artwork } from "../../common/Artwork";
+import { CountBadge } from "../../common/CountBadge";
+import { SectionHeader } from "../../common/SectionHeader";
+import { Touchable } from "../../common/Touchable";
+
+const MIN_COLUMN_COUNT = 3;
+const MIN_WIDE_TILE_SIZE = 124;
+const COLUMN_GAP = 12;
+
+const getTileSize = (contentWidth) => {
+    const gridWidth = contentWidth - 2 * SPACING.gutter + COLUMN_GAP;
+    const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / (MIN_WIDE_TILE_SIZE + COLUMN_GAP)));
+    return Math.floor(gridWidth / columnCount - COLUMN_GAP);
+};
+
+const ShowTile = memo(function ShowTile({ feed, size }) {
+    const router = useRouter();
+    const unplayedCount = useUnreadCount(feed.id);
+
+    return (
+        <Touchable
+            label={unplayedCount > 0 ? `${feed.title}, ${unplayedCount} unplayed` : feed.title}
+            onPress={() => router.navigate({ pathname: "/show/[id]", params: { id: feed.id } })}
+            className="gap-1.5"
+            style={{ width: size }}
+        >
+            <Artwork url={feed.iconUrl} title={feed.title} size={size} radius={RADII.button} />
+            <CountBadge count={unplayedCount} isFilled className="absolute right-1.5 top-1.5" />
+            <AppText variant="caption" weight="medium" color="textSecondary" numberOfLines={2}>
+                {feed.title}
+            </AppText>
+        </Touchable>
+    );
+});
+
+export const ShowGrid = ({ feeds, contentWidth }) => (
+    <View className="gap-1 px-4">
+        <SectionHeader title="Shows" />
+        <View className="flex-row flex-wrap" style={{ columnGap: COLUMN_GAP, rowGap: SPACING.md }}>
+            {feeds.map((feed) => (
+                <ShowTile key={feed.id} feed={feed} size={getTileSize(contentWidth)} />
+            ))}
+        </View>
+    </View>
+);
