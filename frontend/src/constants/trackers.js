@@ -25,7 +25,7 @@ export const TRACKER_DOMAINS = new Set(
 
         ads-twitter.com ads.linkedin.com an.yandex.ru analytics.google.com analytics.twitter.com
         api.flattr.com bat.bing.com counter.theconversation.com counter.yadro.ru cpx.golem.de ct.pinterest.com
-        hm.baidu.com mc.yandex.com mc.yandex.ru met.vgwort.de p1.parsely.com pi.feedsportal.com
+        hm.baidu.com mc.yandex.com mc.yandex.ru met.vgwort.de p1.parsely.com
         pixel.parsely.com pixel.wp.com stats.wordpress.com stats.wp.com tr.snapchat.com track.hubspot.com
     `),
 );

@@ -8,7 +8,7 @@ import { sanitizeTree } from "./html/sanitizeTree";
  * @param {string | null} html
  * @param {string | null} baseUrl Resolves relative URLs. Without it, they are removed.
  * @param {object} [options]
- * @param {string} [options.idPrefix] Prepended to every id and fragment link. No other id in the page may start with it.
+ * @param {string} [options.idPrefix] Prepended to every id and fragment link. No id outside may start with it.
  * @param {(url: string) => string | null | undefined} [options.resolveImageUrl] Returns a stored `data:image/` URI to
  *     use in place of the https `url`.
  * @returns {{ html: string, trackerCount: number, imageUrls: string[] }} `trackerCount` counts removed pixels, blocked

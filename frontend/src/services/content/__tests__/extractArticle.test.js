@@ -40,6 +40,8 @@ describe("finding the body", () => {
             `${HEADLINE}<div><div>${OPENING}</div><div class="ad">Buy</div><div>${CLOSING}</div></div>`,
         ],
         ["a misleading wrapper class", `${HEADLINE}<div><span class="meta_field">${OPENING}${CLOSING}</span></div>`],
+        ["a long menu", `<nav>${TEASER_LINK.repeat(20)}</nav>${createArticle()}`],
+        ["a menu without its end tag", `<div><nav>${TEASER_LINK}</div>${createArticle()}<nav>${TEASER_LINK}</nav>`],
         ["a form around the page", `<form>${createArticle()}</form>`],
         ["a layout table", `<table><tr><td>${TEASER_LINK}<td>${OPENING}${CLOSING}</table>`],
         ["a body hidden until a script runs", `<div hidden>${createArticle()}</div>`],
@@ -103,6 +105,16 @@ describe("cleaning the body", () => {
     test("keeps a hinted word inside a sentence", async () => {
         const paragraph = `<p>On <span class="date">Monday</span> ${createSentence("she")}</p>`;
         expect(await extractText(createArticle(paragraph))).toContain("On Monday she");
+    });
+
+    test("marks up a div of prose as a paragraph", async () => {
+        const { html } = await extractPage(createArticle(`<div>${createSentence("Middle")}</div>`));
+        expect(html).toContain(`<p>${createSentence("Middle")}</p>`);
+    });
+
+    test("drops an image that repeats as a bullet", async () => {
+        const { html } = await extractPage(createArticle('<p><img src="/check.svg">Clay</p>'.repeat(4)));
+        expect(html).not.toContain("check.svg");
     });
 
     test("marks up a caption once when a slide show repeats it", async () => {

@@ -35,7 +35,7 @@ const createLine = (node, kind) => ({
 
 /**
  * Splits the text that is left in `article` into lines: the runs between block boundaries and line breaks. A line's
- * `kind` is "text", "heading", "item", "caption" or "verbatim". `textSlots` locates its text nodes for `removeLine`.
+ * `kind` is "text", "heading", "item", "caption" or "verbatim". `textSlots` locates its text and line break for `removeLine`.
  */
 export const collectLines = (article) => {
     const lines = [];
@@ -59,7 +59,10 @@ export const collectLines = (article) => {
     const visitNode = (node, kind) => {
         node.children.forEach((child, index) => {
             if (typeof child === "string") return addText(node, index, kind);
-            if (child.name === "br") line = null;
+            if (child.name === "br") {
+                line?.textSlots.push({ node, index });
+                line = null;
+            }
             if (!isMeasured(child)) return;
             const childKind = getKind(child, kind);
             const isBoundary = child.isBlock || childKind !== kind;

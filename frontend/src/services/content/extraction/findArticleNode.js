@@ -1,6 +1,6 @@
 import { createNameSet, HEADING_TAGS } from "../html/tags";
 import { getVisibleText } from "../html/tree";
-import { containsNode, getLinkDensity, isBoilerplate, isMeasured } from "./measurePage";
+import { containsNode, getLinkDensity, isBoilerplate, isMeasured, isSmallSubtree } from "./measurePage";
 import { Hint } from "./markupRules";
 import { TRAILER_HEADING_PATTERN } from "./wordingRules";
 
@@ -128,6 +128,7 @@ const expandToAncestor = (node) => {
 const hintTrailerSections = (nodes) => {
     for (const heading of nodes) {
         if (!HEADING_TAGS.has(heading.name) || heading.textLength > MAX_TRAILER_HEADING_LENGTH) continue;
+        if (!isSmallSubtree(heading)) continue;
         let section = heading;
         while (section.parent && section.parent.firstTextChild === section) section = section.parent;
         const isSection = section.parent !== null && section.textLength > heading.textLength;

@@ -1,5 +1,5 @@
 import { getVisibleText } from "../html/tree";
-import { getLinkDensity } from "./measurePage";
+import { getLinkDensity, isSmallSubtree } from "./measurePage";
 
 const MAX_HEADLINE_LENGTH = 300;
 const MAX_TITLE_COUNT = 3;
@@ -37,7 +37,7 @@ export const createTitleScorer = (titles) => {
 /** Returns the heading that best matches the page's title, else the page's only <h1>, else null. */
 export const findHeadline = (nodes, scoreTitle) => {
     const headings = nodes.filter(
-        (node) => HEADING_BONUSES.has(node.name) && node.textLength > 0 && node.textLength <= MAX_HEADLINE_LENGTH,
+        (node) => HEADING_BONUSES.has(node.name) && node.textLength > 0 && isSmallSubtree(node),
     );
     let best = { node: null, score: 0 };
     for (const node of headings) {

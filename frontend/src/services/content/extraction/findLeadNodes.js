@@ -1,7 +1,7 @@
 import { isIcon, isImage } from "../html/images";
 import { getVisibleText } from "../html/tree";
 import { STANDFIRST_NAME_PATTERN } from "./markupRules";
-import { containsNode, getLinkDensity, isBoilerplate } from "./measurePage";
+import { containsNode, getLinkDensity, isBoilerplate, isSmallSubtree } from "./measurePage";
 
 const MAX_DISTANCE = 250;
 const MIN_STANDFIRST_LENGTH = 80;
@@ -14,6 +14,7 @@ const isStandfirst = (node) =>
     node.textLength >= MIN_STANDFIRST_LENGTH &&
     node.textLength <= MAX_STANDFIRST_LENGTH &&
     node.mediaCount === 0 &&
+    isSmallSubtree(node) &&
     getLinkDensity(node) < 0.3 &&
     STANDFIRST_NAME_PATTERN.test(node.attributes.class ?? "");
 

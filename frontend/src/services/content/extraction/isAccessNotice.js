@@ -1,4 +1,5 @@
 import { getVisibleText } from "../html/tree";
+import { isSmallSubtree } from "./measurePage";
 import { INTERSTITIAL_PATTERN, PAYWALL_PATTERN } from "./wordingRules";
 
 // Text up to this length is a teaser when a paywall notice is part of it. Longer text is worth reading regardless.
@@ -20,7 +21,7 @@ const isInterstitial = (text) => {
 };
 
 const isPaywallNotice = (node) =>
-    node.ownTextLength > 0 && node.textLength < MAX_TEASER_LENGTH && PAYWALL_PATTERN.test(getVisibleText(node));
+    node.ownTextLength > 0 && isSmallSubtree(node) && PAYWALL_PATTERN.test(getVisibleText(node));
 
 const isTeaser = ({ text, article, nodes, html }) => {
     if (text.length > MAX_TEASER_LENGTH) return false;

@@ -1,7 +1,7 @@
 import { createNameSet, HEADING_TAGS } from "../html/tags";
 import { findElements } from "../html/tree";
 import { Hint } from "./markupRules";
-import { getLinkDensity, isMeasured } from "./measurePage";
+import { getLinkDensity, isMeasured, isSmallSubtree } from "./measurePage";
 
 // An element with this share of the article's prose is part of it, whatever its name suggests.
 const MAX_FURNITURE_PROSE_SHARE = 0.4;
@@ -20,6 +20,7 @@ const getBlock = (node) => (node.isBlock ? node : getBlock(node.parent));
 const isInSentence = (node) => !node.isBlock && getBlock(node).ownProse > node.textLength;
 
 const isQuoteWrapper = (node) =>
+    isSmallSubtree(node) &&
     findElements(node, (child) => child.name === "blockquote" && child.textLength > node.textLength / 2).length > 0;
 
 const isMinor = (node, article) => node.prose < article.prose * MAX_FURNITURE_PROSE_SHARE;
@@ -63,6 +64,7 @@ const isForeign = (node) => node.hint === Hint.FOREIGN && (node.name !== "a" || 
 /** A figure whose picture or player only a script can supply. */
 const isEmptyFigure = (node) =>
     node.name === "figure" &&
+    isSmallSubtree(node) &&
     node.mediaCount === 0 &&
     node.children.some((child) => child.name === "figcaption" && child.textLength === node.textLength) &&
     findElements(node, (child) => child.name === "noscript" || child.name === "blockquote").length === 0;

@@ -40,7 +40,8 @@ export const FURNITURE_NAME_PATTERN = new RegExp(
     [
         "share|sharing|social|addthis|subscri|sign-?up|donat|advert|sponsor|adsense|adsby|werbung|anzeige",
         "sidebar|byline|dateline|timestamp|pagina|toolbar|masthead|disclaimer|copyright|postmeta|feedback",
-        "screen-?reader|sr-only|visually-?hidden|skip-?link|no-?print|nocontent|editsection|headerlink|read-?more|see-?also",
+        "screen-?reader|sr-only|visually-?hidden|skip-?link|no-?print|nocontent|editsection|headerlink",
+        "read-?more|see-?also",
         "resizer|font-?size|reading-?time|notification|boilerplate",
     ].join("|"),
 );

@@ -14,6 +14,7 @@ const LINK_PENALTY = 1.5;
 // Verse, ingredients and table data are short too, so these elements score a little at any length.
 const SHORT_LINE_TAGS = createNameSet("p li td");
 const SHORT_LINE_WEIGHT = 0.2;
+const MAX_SMALL_SUBTREE_SIZE = 100;
 const CODE_TAGS = createNameSet("pre code");
 
 const METADATA_TAGS = createNameSet("base meta title");
@@ -76,6 +77,8 @@ const createNode = (element, parent, page) => {
         internalLinkLength: 0,
         prose: 0,
         mediaCount: 0,
+        descendantCount: element.children.length,
+        hasBlocks: false,
     };
 };
 
@@ -105,6 +108,8 @@ const addChildNode = (child, node) => {
     node.internalLinkLength += child.internalLinkLength;
     node.prose += child.prose;
     node.mediaCount += child.mediaCount;
+    node.descendantCount += child.descendantCount;
+    node.hasBlocks ||= child.isBlock || child.hasBlocks;
 };
 
 const measureElement = (element, parent, parentBlock, page) => {
@@ -132,6 +137,9 @@ const measureElement = (element, parent, parentBlock, page) => {
 export const isMeasured = (child) => child.hint !== undefined;
 
 export const containsNode = (ancestor, node) => node.index >= ancestor.index && node.index < ancestor.endIndex;
+
+/** Rules that read a whole subtree apply only to small ones, so that nested matches cannot multiply the work. */
+export const isSmallSubtree = (node) => node.descendantCount <= MAX_SMALL_SUBTREE_SIZE;
 
 export const isBoilerplate = (node) => node.hint === Hint.FURNITURE || node.hint === Hint.FOREIGN;
 

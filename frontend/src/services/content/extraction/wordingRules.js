@@ -21,26 +21,33 @@ export const CONTROL_LINE_PATTERN = createLinePattern([
 
 /** Openings of lines that point to other pages. */
 export const CROSS_REFERENCE_PATTERN = createPrefixPattern([
-    "related(?: [a-z]+)?\\s*(?::|$)|read (?:more|also|next)|also (?:read|see|on)|see (?:also|more)|don.t miss|must read",
+    "related(?: [a-z]+)?\\s*(?::|$)|read (?:more|also|next)|also (?:read|see|on)|see (?:also|more)",
+    "don.t miss|must read",
     "(?:more|watch|read|trending|recommended|previous|next|up next|earlier)\\s*[:|]|you (?:may|might) (?:also|like)",
     "click here|sign up|subscribe|follow (?:us|me|@)|like us on|join (?:us on|our)|download (?:the|our) .*app",
     "tags?\\s*:|tagged|filed under|posted (?:in|by|on)|categor(?:y|ies)\\s*:|this entry was posted",
-    "lesen sie (?:auch|mehr|hier)|auch (?:interessant|lesen)|mehr (?:zum thema|dazu)|schlagw[oö]rte?r?|kategorien?\\s*:",
+    "lesen sie (?:auch|mehr|hier)|auch (?:interessant|lesen)|mehr (?:zum thema|dazu)|schlagw[oö]rte?r?",
+    "kategorien?\\s*:",
     "dieser (?:beitrag|eintrag) wurde|veröffentlicht (?:in|unter|am)|folge(?:n sie)? uns",
     "(?:[àa] )?(?:lire|voir) (?:aussi|également)|(?:lee|lea|leer|ver) (?:también|más)|[tl]e puede interesar",
-    "(?:leia|veja) (?:também|mais)|leggi anche|lees ook|(?:czytaj|zobacz) (?:także|też|również)|читайте также|baca juga",
+    "(?:leia|veja) (?:também|mais)|leggi anche|lees ook|(?:czytaj|zobacz) (?:także|też|również)",
+    "читайте также|baca juga",
 ]);
 
 /** Headings of the sections that follow an article. */
 export const TRAILER_HEADING_PATTERN = createLinePattern([
     "(?:related|recommended|similar|latest|recent|popular|trending|more|other|top)(?: \\w+){0,2} (?:posts?|articles?|stories|news|videos)",
-    "related(?: content| coverage| links)?|recommended(?: for you)?|more (?:from .*|like this|on this.*)|read (?:more|next)",
+    "related(?: content| coverage| links)?|recommended(?: for you)?|more (?:from .*|like this|on this.*)",
+    "read (?:more|next)",
     "most (?:read|popular)|you (?:may|might) (?:also|like|be).*|about the authors?|share this.*|like this",
     "leave a (?:comment|reply).*|(?:\\d+ |top (?:rated )?|reader )?(?:comments|kommentare|commentaires|coment[aá]rios)",
     '(?:\\d+|one) (?:comments?|responses?|replies|thoughts?|kommentare?|gedanken?|antworten)(?: (?:on|to|zu) [“"„].*)?',
-    "(?:ähnliche|verwandte|weitere|neueste) (?:artikel|beiträge|meldungen|themen|nachrichten|posts).*|mehr (?:zum thema|aus).*",
-    ".{0,25}könnten? (?:sie|dich|dir|ihnen|euch) (?:auch|ebenfalls).*|über (?:den|die) autor.*|schreibe einen kommentar.*",
-    "sur le même (?:sujet|thème)|articles? (?:similaires|liés)|(?:artículos|noticias|posts) relacionad[oa]s|.e puede interesar",
+    "(?:ähnliche|verwandte|weitere|neueste) (?:artikel|beiträge|meldungen|themen|nachrichten|posts).*",
+    "mehr (?:zum thema|aus).*",
+    ".{0,25}könnten? (?:sie|dich|dir|ihnen|euch) (?:auch|ebenfalls).*|über (?:den|die) autor.*",
+    "schreibe einen kommentar.*",
+    "sur le même (?:sujet|thème)|articles? (?:similaires|liés)",
+    "(?:artículos|noticias|posts) relacionad[oa]s|.e puede interesar",
     "関連記事|相关(?:文章|阅读|新闻)|관련 ?기사",
 ]);
 
@@ -55,21 +62,24 @@ export const APPEAL_PATTERN = createPattern([
 export const SIGN_OFF_PATTERN = createPattern([
     "all rights reserved|©|^copyright|copyrighted|may not be (?:published|reproduced)|affiliate (?:link|commission)",
     "can be reached|^(?:reach|contact|write to|email) .*@|contributed to this|^\\(?(?:additional )?reporting by",
-    "^follow .* on (?:twitter|facebook|instagram)|(?:know|think) in the comments|(?:liked?|enjoy(?:ed)?) this (?:article|story|post)",
+    "^follow .* on (?:twitter|facebook|instagram)|(?:know|think) in the comments",
+    "(?:liked?|enjoy(?:ed)?) this (?:article|story|post)",
     "alle rechte vorbehalten|tous droits|derechos reservados|direitos reservados",
 ]);
 
 /** Bylines and dates above the first paragraph. */
 export const BYLINE_PATTERN = createPattern([
     "^(?:by|von|par|por|di|door|written by|posted|published|(?:last )?updated|veröffentlicht|publié|publicado|autor)\\b",
-    "\\d{1,2}[./-] ?\\d{1,2}[./-] ?(?:19|20)\\d\\d|(?:19|20)\\d\\d[./-]\\d{1,2}[./-]\\d|\\d{1,2}(?:th|st|nd|rd)?,? (?:19|20)\\d\\d",
+    "\\d{1,2}[./-] ?\\d{1,2}[./-] ?(?:19|20)\\d\\d|(?:19|20)\\d\\d[./-]\\d{1,2}[./-]\\d",
+    "\\d{1,2}(?:th|st|nd|rd)?,? (?:19|20)\\d\\d",
     "\\d\\.? (?:de )?\\S{3,10},? (?:de )?(?:19|20)\\d\\d|\\d (?:minutes?|hours?|days?) ago",
 ]);
 
 /** Notices that the rest of the article is withheld. */
 export const PAYWALL_PATTERN = createPattern([
     "(?:subscribe|sign in|sign up|log in|register)\\b[^.]{0,40} to (?:continue|keep|read|unlock|view the)",
-    "to (?:continue|keep|read|view)\\b[^.]{0,40}(?:subscri|sign in|log in|register)|already a (?:paid )?(?:subscriber|member)",
+    "to (?:continue|keep|read|view)\\b[^.]{0,40}(?:subscri|sign in|log in|register)",
+    "already a (?:paid )?(?:subscriber|member)",
     "(?:only (?:available )?(?:for|to)|reserved for|exclusive to|is for) (?:our |paid |paying )*(?:subscribers|members)",
     "(?:subscribers|members)[ -]only|reached your [^.]{0,30}limit",
     "nur für abonnenten|bereits abonnent|jetzt weiterlesen|weiterlesen mit|réservée? aux abonnés|déjà abonné",
@@ -78,9 +88,11 @@ export const PAYWALL_PATTERN = createPattern([
 
 /** Consent requests and browser checks that stand in for the page. */
 export const INTERSTITIAL_PATTERN = createPattern([
-    "(?:we|our partners|this (?:web)?site) (?:also )?uses? cookies|(?:accept|reject) (?:all|cookies)|value your privacy",
+    "(?:we|our partners|this (?:web)?site) (?:also )?uses? cookies|(?:accept|reject) (?:all|cookies)",
+    "value your privacy",
     "store and/or access information|enable (?:javascript|js|cookies)|(?:disable|turn off) (?:your|any) ad ?block",
-    "verify(?:ing)? (?:that )?you are (?:a )?human|checking your browser|you.re not a robot|javascript is (?:disabled|required)",
+    "verify(?:ing)? (?:that )?you are (?:a )?human|checking your browser|you.re not a robot",
+    "javascript is (?:disabled|required)",
     "(?:verwenden|nutzen|verwendet) (?:wir )?cookies|mit werbung (?:weiter)?lesen|alle akzeptieren",
     "utilis(?:ons|e) des cookies|tout accepter|(?:utilizamos|usamos|utilizziamo i) cookie",
 ]);

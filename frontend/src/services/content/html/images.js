@@ -19,8 +19,10 @@ const PLACEHOLDER_PATTERN =
     /^data:|\/(?:1x1|blank|clear|empty|gr[ae]y|lazy|loading|pixel|spacer|trans(?:parent)?|[\w-]{0,40}placeholder[\w-]{0,40})\.(?:gif|png|svg)(?:\?|$)/i;
 // A candidate's URL may contain commas; only a comma after white space or at its end separates candidates.
 const SRCSET_CANDIDATE_PATTERN = /([^\s,]\S*)(?:\s+([\d.]+)([wx]))?/g;
+// Bounds the search that each image of a malformed <picture> repeats.
+const MAX_PICTURE_CHILD_COUNT = 16;
 const MAX_ICON_SIZE = 100;
-const ICON_PATTERN = /emoji|smil(?:ey|ies)|avatar/i;
+const ICON_PATTERN = /emoji|smil(?:ey|ies)|avatar|headshot|\/authors?\//i;
 const PIXEL_SIZE_PATTERN = /^\s*[01](?:\.0*)?(?:px)?\s*$/i;
 const STYLE_SIZE_PATTERNS = {
     width: /(?:^|;)\s*width\s*:([^;!]*)/i,
@@ -56,6 +58,7 @@ const findSource = (attributes) => {
 
 const findPictureSource = (picture) =>
     picture.children
+        .slice(0, MAX_PICTURE_CHILD_COUNT)
         .filter((child) => child.name === "source" && child.attributes.type !== "image/jxl")
         .map((child) => findSource(child.attributes))
         .find(Boolean);

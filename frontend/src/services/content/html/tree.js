@@ -16,8 +16,12 @@ export const findElements = (element, predicate, matches = []) => {
     return matches;
 };
 
-/** Replaces each run of white space with one space. The pattern skips single spaces, which are most of the runs. */
-export const collapseWhiteSpace = (text) => text.replace(/\s{2,}|[^\S ]/g, " ").trim();
+/** Replaces each run of white space with one space. Both patterns skip single spaces, which are most of the runs. */
+export const collapseWhiteSpace = (text) =>
+    text
+        .replace(/[^\S ]/g, " ")
+        .replace(/ {2,}/g, " ")
+        .trim();
 
 const collectText = (element, parts) => {
     for (const child of element.children) {
