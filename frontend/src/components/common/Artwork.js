@@ -15,6 +15,7 @@ const LetterTile = ({ title, size }) => {
     return (
         <View className="flex-1 items-center justify-center" style={{ backgroundColor: tint.soft }}>
             <AppText
+                testID="artwork-letter"
                 weight="semibold"
                 allowFontScaling={false}
                 style={{ color: tint.text, fontSize, lineHeight: fontSize * 1.25 }}

@@ -8,7 +8,8 @@ import { Icon } from "./Icon";
 /** A labelled input. `error` replaces `hint` below it. Remaining props, including `ref`, go to the TextInput. */
 export const TextField = ({ label, error, hint, icon, trailing, onFocus, onBlur, className = "", ...inputProps }) => {
     const [isFocused, setIsFocused] = useState(false);
-    const validBorderClass = isFocused ? "border-accent-text" : "border-border";
+    // The focus border is neutral because a red accent would look like an error.
+    const validBorderClass = isFocused ? "border-text-secondary" : "border-border";
     useAnnouncement(error);
 
     const handleFocus = (event) => {
