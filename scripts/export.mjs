@@ -1,19 +1,13 @@
 // Exports the production bundles for iOS and Android, and verifies that they contain no development code.
-import { globSync, readFileSync } from "node:fs";
-import path from "node:path";
-
+import { OUTPUT_DIRECTORY, PLATFORMS, readBundleSources } from "./support/bundleSources.mjs";
 import { FRONTEND_DIRECTORY, getExpoCommand, getExpoEnvironment, runCommand } from "./support/commands.mjs";
 
-const PLATFORMS = ["ios", "android"];
-const OUTPUT_DIRECTORY = path.join(FRONTEND_DIRECTORY, "dist");
 const ENTRY_PATTERN = /(^|\/)frontend\/index\.js$/;
 const DEVELOPMENT_PATTERN =
     /(^|\/)(frontend\/(dev|e2e|benchmarks)|node_modules\/(dogear-preview|expo-audio|react-native-web))\//;
 
 const verifyBundle = (platform) => {
-    const sources = globSync(`_expo/static/js/${platform}/*.map`, { cwd: OUTPUT_DIRECTORY }).flatMap(
-        (mapPath) => JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, mapPath), "utf8")).sources,
-    );
+    const sources = readBundleSources(platform);
     // Without this check, a change in the source path format would make the next one pass vacuously.
     if (!sources.some((source) => ENTRY_PATTERN.test(source))) {
         throw new Error(`The ${platform} source map does not list frontend/index.js`);

@@ -37,3 +37,15 @@ export const REFRESH_INTERVAL_OPTIONS = [
 ];
 
 export const KEEP_LIMITS = [25, 50, 100, 250, 500];
+
+export const THEME_OPTIONS = [
+    { value: "system", label: "System", icon: "phone-portrait-outline" },
+    { value: "light", label: "Light", icon: "sunny-outline" },
+    { value: "dark", label: "Dark", icon: "moon-outline" },
+];
+
+export const SILENCE_LEVEL_OPTIONS = [
+    { value: "gentle", label: "Gentle" },
+    { value: "normal", label: "Normal" },
+    { value: "aggressive", label: "Aggressive" },
+];

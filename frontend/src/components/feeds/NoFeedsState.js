@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { ScrollView } from "react-native";
 import { useAppStatus } from "../../hooks/useAppStatus";
+import { useOpmlImport } from "../../hooks/useOpmlImport";
 import { AppText } from "../common/AppText";
 import { EmptyState } from "../common/EmptyState";
 import { Touchable } from "../common/Touchable";
@@ -8,6 +9,7 @@ import { Touchable } from "../common/Touchable";
 export const NoFeedsState = () => {
     const router = useRouter();
     const isOffline = useAppStatus((status) => !status.isOnline);
+    const { importOpml } = useOpmlImport();
 
     return (
         <ScrollView contentContainerClassName="grow justify-center pb-4" alwaysBounceVertical={false}>
@@ -24,10 +26,7 @@ export const NoFeedsState = () => {
                     onPress: () => router.push("/add-feed"),
                 }}
             />
-            <Touchable
-                className="-mt-5 min-h-touch justify-center self-center px-4"
-                onPress={() => router.navigate("/settings")}
-            >
+            <Touchable className="-mt-5 min-h-touch justify-center self-center px-4" onPress={importOpml}>
                 <AppText variant="secondary" weight="medium" color="textMuted" className="text-center">
                     Import an OPML file
                 </AppText>
