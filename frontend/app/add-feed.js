@@ -1,8 +1,9 @@
-import { useLocalSearchParams } from "expo-router";
+import { useRoute } from "expo-router";
 import { AddFeedForm } from "../src/components/feeds/AddFeedForm";
 
 const AddFeedScreen = () => {
-    const { url } = useLocalSearchParams();
+    // useLocalSearchParams decodes values a second time, which corrupts an address that contains "%2F" or "%26".
+    const url = useRoute().params?.url;
     const initialUrl = typeof url === "string" ? url : "";
 
     // The key resets the form when a second link arrives while it is open.

@@ -11,6 +11,9 @@ import { Pill } from "../common/Pill";
 import { Row } from "../common/Row";
 import { describeSourceError } from "../feeds/sourceFields";
 
+// One width for every state keeps the description from wrapping again.
+const PILL_STYLE = { minWidth: 76 };
+
 export const DirectoryRow = ({ entry, showsKind }) => {
     const router = useRouter();
     const { haptics } = useAdapters();
@@ -36,7 +39,7 @@ export const DirectoryRow = ({ entry, showsKind }) => {
     const action = feed ? (
         <Pill
             label="Added"
-            icon="checkmark"
+            style={PILL_STYLE}
             accessibilityLabel={`Added ${entry.title}`}
             accessibilityHint="Opens the feed"
             onPress={() => router.push({ pathname: "/items", params: { scope: "feed", id: feed.id } })}
@@ -45,6 +48,7 @@ export const DirectoryRow = ({ entry, showsKind }) => {
         <Pill
             label="Add"
             variant="tinted"
+            style={PILL_STYLE}
             accessibilityLabel={`Add ${entry.title}`}
             isLoading={isAdding}
             isDisabled={isOffline}

@@ -14,7 +14,9 @@ import { DetailHeader } from "../common/DetailHeader";
 import { FormScreen } from "../common/FormScreen";
 import { Row } from "../common/Row";
 import { Section } from "../common/Section";
+import { AddressExamples } from "./AddressExamples";
 import { AddressField } from "./AddressField";
+import { AddressFieldAction } from "./AddressFieldAction";
 import { CategoryPickerRow } from "./CategoryPickerRow";
 import { FeedPreview, FeedPreviewSkeleton } from "./FeedPreview";
 import { LoginFields } from "./LoginFields";
@@ -53,6 +55,12 @@ export const AddFeedForm = ({ initialUrl }) => {
         clearLogin();
     };
 
+    const replaceAddress = (text) => {
+        form.setValue("url", text, { shouldValidate: text !== "" });
+        form.setFocus("url");
+        handleAddressEdit();
+    };
+
     const selectChoice = ({ url }) => {
         const pageUrl = parseFeedAddress(form.getValues("url")).url;
         if (new URL(url).origin !== new URL(pageUrl).origin) clearLogin();
@@ -81,11 +89,12 @@ export const AddFeedForm = ({ initialUrl }) => {
         <FormScreen header={<DetailHeader title="Add Feed" />} footer={footer}>
             <AddressField
                 control={form.control}
-                hint={Object.keys(lookup).length === 0 ? "A website, a feed or a podcast." : undefined}
+                trailing={<AddressFieldAction control={form.control} onChangeText={replaceAddress} />}
                 autoFocus={initialUrl === ""}
                 onEdit={handleAddressEdit}
                 onSubmitEditing={submitAddress}
             />
+            {Object.keys(lookup).length === 0 && <AddressExamples />}
             {lookup.error && <LookupError error={lookup.error} hasLogin={wasLoginSent} />}
             {isLoginRequired && !lookup.download && !lookup.choices && (
                 <LoginFields form={form} onSubmit={submitAddress} />

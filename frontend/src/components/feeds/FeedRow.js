@@ -12,7 +12,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: "edit", label: "Edit feed" }];
 
 const STATUS_ICONS = [
     { field: "favorite", icon: "star", color: "textMuted", size: 13, label: "favorite" },
-    { field: "muted", icon: "volume-mute", color: "textMuted", size: 17, label: "muted" },
+    { field: "muted", icon: "material:volume-off", color: "textMuted", size: 17, label: "muted" },
     { field: "lastError", icon: "warning", color: "warning", size: 16, label: "couldn't refresh" },
 ];
 

@@ -10,6 +10,11 @@ import { FeedNotice } from "./FeedNotice";
 import { LoginFields } from "./LoginFields";
 import { describeSourceError, getLogin } from "./sourceFields";
 
+const getLoginHint = ({ lastErrorCode, hasCredentials }) => {
+    if (lastErrorCode === "password-required") return undefined;
+    return hasCredentials ? "Leave both empty to keep the saved password." : "Only if the feed needs one.";
+};
+
 const SourceForm = ({ feed, onClose }) => {
     const { subscriptions } = useServices();
     const { showMessage } = useToast();
@@ -35,13 +40,7 @@ const SourceForm = ({ feed, onClose }) => {
         <>
             {failure && <FeedNotice {...failure} />}
             <AddressField control={form.control} onSubmitEditing={submitSource} />
-            <LoginFields
-                form={form}
-                hint={
-                    feed.hasCredentials ? "Leave both empty to keep the saved password." : "Only if the feed needs one."
-                }
-                onSubmit={submitSource}
-            />
+            <LoginFields form={form} hint={getLoginHint(feed)} onSubmit={submitSource} />
             <Button label="Update feed" isLoading={isSubmitting} isDisabled={isOffline} onPress={submitSource} />
             {feed.hasCredentials && (
                 <Button

@@ -8,7 +8,10 @@ export const LookupError = ({ error, hasLogin }) => {
     const router = useRouter();
     const description = describeSourceError(error, hasLogin);
 
-    if (error.code !== "already-subscribed") return <FeedNotice {...description} />;
+    if (error.code !== "already-subscribed") {
+        const isLoginMissing = error.code === "password-required" && !hasLogin;
+        return <FeedNotice tone={isLoginMissing ? "warning" : "danger"} {...description} />;
+    }
     return (
         <FeedNotice tone="neutral" {...description}>
             <Pill

@@ -1,0 +1,127 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { createFakeAdapters } from "../dev/fakes/createFakeAdapters";
+import {
+    buildFeedResponse,
+    findButton,
+    getFeedUrl,
+    pressControl,
+    renderWithFeeds,
+} from "../dev/testing/feedScreenHelpers";
+import { renderApp } from "../dev/testing/renderApp";
+
+const GAZETTE = { title: "Gazette", category: "News", itemCount: 3 };
+const ALMANAC = { title: "Almanac", category: "News", itemCount: 2 };
+const FAILING_FEED = { title: "Bulletin", response: { status: 404 } };
+
+const getFeedLabels = () =>
+    screen.getAllByRole("button", { name: /^(Gazette|Almanac)/ }).map((row) => row.props.accessibilityLabel);
+
+test("an empty library offers Discover and Add by URL", async () => {
+    await renderApp();
+
+    expect(await screen.findByText("No feeds yet")).toBeOnTheScreen();
+    expect(await findButton("Discover")).toBeEnabled();
+    expect(await findButton("Add by URL")).toBeEnabled();
+});
+
+test("favorites precede the other feeds of their category", async () => {
+    await renderWithFeeds([ALMANAC, { ...GAZETTE, fields: { favorite: true } }]);
+    await findButton("News, 5 unread");
+
+    expect(getFeedLabels()).toEqual(["Gazette, 3 unread, favorite", "Almanac, 2 unread"]);
+});
+
+test("a muted feed keeps its own count and leaves the totals", async () => {
+    await renderWithFeeds([ALMANAC, { ...GAZETTE, fields: { muted: true } }]);
+
+    expect(await findButton("Gazette, 3 unread, muted")).toBeOnTheScreen();
+    expect(await findButton("News, 2 unread")).toBeOnTheScreen();
+    expect(await findButton("All Unread, 2 unread")).toBeOnTheScreen();
+});
+
+test("feeds and counts render before the items have loaded", async () => {
+    const { adapters, unmount } = await renderWithFeeds([GAZETTE]);
+    await unmount();
+    const { keyValueStorage } = adapters;
+    const multiGet = (keys) =>
+        keys.some((key) => key.includes("items")) ? new Promise(() => {}) : keyValueStorage.multiGet(keys);
+
+    const { services } = await renderApp({
+        adapters: createFakeAdapters({ keyValueStorage: { ...keyValueStorage, multiGet } }),
+    });
+
+    expect(await findButton("Gazette, 3 unread")).toBeOnTheScreen();
+    expect(services.library.items.getAll()).toEqual([]);
+});
+
+test("collapsing a category hides its feeds and keeps its count", async () => {
+    await renderWithFeeds([GAZETTE, ALMANAC]);
+
+    await pressControl("Collapse News");
+
+    expect(screen.queryByRole("button", { name: /^Gazette/ })).toBeNull();
+    expect(await findButton("News, 5 unread")).toBeOnTheScreen();
+});
+
+test("a category's name opens its timeline", async () => {
+    const { services, getPathnameWithParams } = await renderWithFeeds([GAZETTE]);
+
+    await pressControl("News, 3 unread");
+
+    expect(getPathnameWithParams()).toBe(`/items?scope=category&id=${services.categories.listCategories()[0].id}`);
+});
+
+test("a screen reader's action opens Edit Feed", async () => {
+    await renderWithFeeds([GAZETTE]);
+
+    await fireEvent(await findButton(/^Gazette/), "accessibilityAction", { nativeEvent: { actionName: "edit" } });
+
+    expect(await screen.findByRole("heading", { name: "Edit Feed" })).toBeOnTheScreen();
+});
+
+test("the subtitle gives the time since the last refresh", async () => {
+    await renderWithFeeds([GAZETTE], { prepare: ({ adapters }) => adapters.clock.advanceTime(6 * 60_000) });
+
+    expect(await screen.findByText("Updated 6 min ago")).toBeOnTheScreen();
+});
+
+test("Refresh fetches every feed except the manual ones", async () => {
+    const { adapters } = await renderWithFeeds([GAZETTE, { ...ALMANAC, fields: { refreshMinutes: 0 } }]);
+    for (const { title } of [GAZETTE, ALMANAC]) {
+        adapters.fetch.setResponse(getFeedUrl(title), buildFeedResponse(title, 9));
+    }
+
+    await pressControl("Refresh");
+
+    await findButton("Gazette, 9 unread");
+    expect(await findButton("Almanac, 2 unread")).toBeOnTheScreen();
+});
+
+test("Refresh and Add are disabled offline", async () => {
+    const { adapters } = await renderWithFeeds([GAZETTE]);
+
+    await act(() => adapters.network.setState({ isOnline: false }));
+
+    expect(await findButton("Refresh")).toBeDisabled();
+    expect(await findButton("Add feed")).toBeDisabled();
+});
+
+test("the notice leads to the failing feeds and their errors", async () => {
+    await renderWithFeeds([GAZETTE, FAILING_FEED]);
+    await screen.findByText("1 feed couldn't refresh");
+
+    await pressControl("Review");
+
+    expect(await findButton(/^Bulletin, The address was not found/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Retry Gazette" })).toBeNull();
+});
+
+test("deleting a failing feed returns to the failing feeds", async () => {
+    await renderWithFeeds([FAILING_FEED], { route: "/failing-feeds" });
+
+    await pressControl(/^Bulletin, /);
+    await pressControl("Delete feed");
+    await pressControl("Delete");
+
+    expect(await screen.findByText("All feeds are working")).toBeOnTheScreen();
+});

@@ -1,0 +1,40 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { buildRssFeed } from "../fixtures/buildFeeds";
+import { renderApp } from "./renderApp";
+
+const MODAL_ANIMATION_MS = 500;
+
+export const getFeedUrl = (title) => `https://${title.toLowerCase()}.example/feed.xml`;
+
+export const buildFeedResponse = (title, itemCount = 2) => ({
+    body: buildRssFeed({
+        title,
+        items: Array.from({ length: itemCount }, (_, index) => ({ id: `${index}`, title: `${title} ${index + 1}` })),
+    }),
+});
+
+/** Renders the app with subscriptions to `feeds`, each `{ title, category?, itemCount?, response?, fields? }`. */
+export const renderWithFeeds = (feeds, { route, prepare } = {}) =>
+    renderApp({
+        route,
+        prepare: async ({ adapters, services }) => {
+            await services.start();
+            for (const { title, category, itemCount, response, fields } of feeds) {
+                const url = getFeedUrl(title);
+                adapters.fetch.setResponse(url, response ?? buildFeedResponse(title, itemCount));
+                await services.subscriptions.importFeeds([{ url, title, category }]);
+                if (fields) await services.subscriptions.updateFeed(services.library.feeds.getAll().at(-1).id, fields);
+            }
+            await services.refresh.waitForExtras();
+            await prepare?.({ adapters, services });
+        },
+    });
+
+export const findButton = (name) => screen.findByRole("button", { name });
+
+/** Presses a control, and completes the work and the modal animation that it starts. */
+export const pressControl = async (name, role = "button") => {
+    await fireEvent.press(await screen.findByRole(role, { name }));
+    await act(() => jest.advanceTimersByTimeAsync(MODAL_ANIMATION_MS));
+};
