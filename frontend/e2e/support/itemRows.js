@@ -38,7 +38,7 @@ export const getRowTitles = (page) =>
     getRows(page).evaluateAll((rows) =>
         rows
             .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
-            .map((row) => row.ariaLabel.split(", ")[0]),
+            .map((row) => row.querySelector('[data-testid="item-title"]').textContent),
     );
 
 /** Returns the sorted titles of the stored items that are read. */

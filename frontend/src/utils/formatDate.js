@@ -26,6 +26,9 @@ export const formatRelativeTime = (time, now) => {
     return days < DAYS_PER_WEEK ? `${days} d ago` : formatShortDate(time, now);
 };
 
+/** The short form of `formatRelativeTime`: "6 min", "3 h" or "2 d". */
+export const formatAge = (time, now) => formatRelativeTime(time, now).replace(/^just | ago$/, "");
+
 /** "Today", "Yesterday", a weekday within the last week, then "January 5" or "January 5, 2024". */
 export const formatDayHeading = (time, now) => {
     const days = differenceInCalendarDays(now, time);

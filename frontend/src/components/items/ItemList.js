@@ -18,6 +18,8 @@ const CONTENT_STYLE = { paddingBottom: SPACING.xl * 2 };
 // Rows inserted above do not move the visible ones, except at the top of the list, where they come into view.
 const POSITION_OPTIONS = { autoscrollToTopThreshold: SPACING.sm };
 
+const HEADING_STYLE = { textTransform: "uppercase", letterSpacing: 0.8 };
+
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.type;
 
@@ -25,10 +27,11 @@ const ListHeading = ({ title }) => (
     <AppText
         role="heading"
         aria-level={2}
-        variant="secondary"
+        variant="caption"
         weight="semibold"
         color="textMuted"
-        className="pb-0.5 pl-8 pr-4 pt-4"
+        className="pb-0.5 pl-8 pr-4 pt-5"
+        style={HEADING_STYLE}
     >
         {title}
     </AppText>

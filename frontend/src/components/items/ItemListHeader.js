@@ -38,9 +38,13 @@ export const ItemListHeader = ({ scope, title, items, isRefreshing, onRefresh, o
 
     const actions = (
         <>
-            <IconButton icon="search" label="Search" onPress={() => router.push(getScopeHref("/search", scope))} />
             <IconButton
-                icon="checkmark-done"
+                icon="search-outline"
+                label="Search"
+                onPress={() => router.push(getScopeHref("/search", scope))}
+            />
+            <IconButton
+                icon="checkmark-circle-outline"
                 label="Mark as read"
                 isDisabled={!items?.length}
                 onPress={() => setVisibleSheet("markRead")}

@@ -44,6 +44,8 @@ const ExistingListScreen = ({ scope, title }) => {
     };
     const editFeed = feed && (() => router.push({ pathname: "/edit-feed/[id]", params: { id: feed.id } }));
     const commandProps = { isRefreshing, onRefresh: refreshList, onEditFeed: editFeed };
+    // A show rarely has two episodes in a day, so each row would get its own heading.
+    const dayField = feed?.kind === "podcast" ? null : "publishedAt";
     const showsErrorNotice = Boolean(feed?.lastError) && items?.length > 0;
 
     return (
@@ -53,7 +55,7 @@ const ExistingListScreen = ({ scope, title }) => {
                     key={listKey}
                     items={items}
                     scope={scope}
-                    dayField="publishedAt"
+                    dayField={dayField}
                     marksReadOnScroll={marksReadOnScroll}
                     header={showsErrorNotice ? <FeedErrorNotice message={feed.lastError} {...commandProps} /> : null}
                     emptyState={<EmptyItemList scope={scope} feedError={feed?.lastError} {...commandProps} />}

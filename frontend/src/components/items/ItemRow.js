@@ -8,51 +8,51 @@ import { useSearchExcerpt } from "../../hooks/useSearchExcerpt";
 import { isEpisode } from "../../services/library/records";
 import { PlayButton } from "../audio/PlayButton";
 import { Touchable } from "../common/Touchable";
-import { getItemLabel } from "./describeItem";
+import { getRowLabel } from "./describeItem";
 import { ItemRowContent } from "./ItemRowContent";
 import { SwipeableRow } from "./SwipeableRow";
 
 const SEPARATOR_STYLE = { position: "absolute", bottom: 0, left: SPACING.xl, right: 0 };
 
-/** A list row. It subscribes to its own item, so a change to that item renders no other row. */
-export const ItemRow = memo(function ItemRow({
-    listedItem,
-    now,
-    query,
-    onOpen,
-    onOpenMenu,
-    setScrollEnabled,
-    ...contentProps
-}) {
+/** Lies over the row instead of inside its Touchable, so that it is a separate accessibility element. */
+const PlayControl = ({ item, isCompact }) => (
+    <View
+        pointerEvents="box-none"
+        className={`absolute inset-y-0 justify-center ${isCompact ? "right-2" : "right-3.5 pt-5"}`}
+    >
+        <PlayButton item={item} size={isCompact ? 28 : 40} />
+    </View>
+);
+
+const SubscribedRow = ({ listedItem, now, query, isCompact, showsSource, onOpen, onOpenMenu, setScrollEnabled }) => {
     // A deleted item remains listed until the list is rebuilt.
     const item = useItem(listedItem.key) ?? listedItem;
     const feed = useFeed(item.feedId);
     const excerpt = useSearchExcerpt(item, query);
-    const { read, save } = useItemActions()(item);
+    const getItemActions = useItemActions();
+
+    const { read, save } = getItemActions(item);
     const actions = { read, save, longpress: { label: "More actions", onPress: () => onOpenMenu(item.key) } };
+    const contentProps = { item, feed, now, excerpt, query, isCompact, showsSource };
 
     return (
         <SwipeableRow recyclingKey={item.key} leftAction={read} rightAction={save} setScrollEnabled={setScrollEnabled}>
             <Touchable
                 testID="item-row"
-                label={getItemLabel(item, feed, now)}
+                label={getRowLabel(contentProps)}
                 feedback="highlight"
                 accessibilityActions={Object.entries(actions).map(([name, { label }]) => ({ name, label }))}
                 onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.onPress()}
                 onPress={() => onOpen(item)}
                 onLongPress={actions.longpress.onPress}
             >
-                <ItemRowContent item={item} feed={feed} now={now} excerpt={excerpt} query={query} {...contentProps} />
+                <ItemRowContent {...contentProps} />
             </Touchable>
-            {isEpisode(item) && (
-                <View
-                    pointerEvents="box-none"
-                    className={`absolute inset-y-0 justify-center ${contentProps.isCompact ? "right-2.5" : "right-3.5 pt-5"}`}
-                >
-                    <PlayButton item={item} size={contentProps.isCompact ? 32 : 40} />
-                </View>
-            )}
+            {isEpisode(item) && <PlayControl item={item} isCompact={isCompact} />}
             <Divider style={SEPARATOR_STYLE} />
         </SwipeableRow>
     );
-});
+};
+
+/** A list row. It subscribes to its own item, so a change to that item renders no other row. */
+export const ItemRow = memo(SubscribedRow);

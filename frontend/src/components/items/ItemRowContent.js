@@ -2,16 +2,18 @@ import { useWindowDimensions, View } from "react-native";
 import { TEXT_VARIANTS } from "../../constants/theme";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { isEpisode } from "../../services/library/records";
-import { formatRelativeTime } from "../../utils/formatDate";
+import { isStarted } from "../audio/episodeText";
 import { AppText } from "../common/AppText";
 import { Artwork } from "../common/Artwork";
 import { Icon } from "../common/Icon";
 import { ProgressBar } from "../common/ProgressBar";
-import { formatEpisodeLength, getItemTitle, isPartlyPlayed } from "./describeItem";
+import { getRowTexts } from "./describeItem";
 import { HighlightedText } from "./HighlightedText";
 
 const THUMBNAIL_SIZE = 76;
 const EPISODE_ARTWORK_SIZE = 56;
+
+const getImageOpacityClass = (item) => (item.read ? "opacity-50" : "opacity-100");
 
 /** The dot column. It is one title line high, which centers the dot on the first line. */
 const UnreadDot = ({ isUnread }) => {
@@ -27,29 +29,30 @@ const UnreadDot = ({ isUnread }) => {
     );
 };
 
-const Title = ({ item, weight = "semibold", ...textProps }) => (
-    <HighlightedText
-        text={getItemTitle(item)}
-        weight={item.read ? "regular" : weight}
-        color={item.read ? "textMuted" : "text"}
-        {...textProps}
-    />
+// The weight is constant, because a title that wrapped differently once read would move the rows below it.
+const Title = ({ isRead, ...textProps }) => (
+    <HighlightedText testID="item-title" weight="semibold" color={isRead ? "textMuted" : "text"} {...textProps} />
 );
 
-const Timestamp = ({ item, now }) => (
+const Excerpt = ({ text, query }) =>
+    Boolean(text) && (
+        <HighlightedText text={text} query={query} variant="secondary" color="textMuted" numberOfLines={2} />
+    );
+
+const Timestamp = ({ text, isSaved }) => (
     <View className="flex-row items-center gap-1">
-        {item.saved && <Icon name="bookmark" size={12} color="accentText" />}
+        {isSaved && <Icon name="bookmark" size={12} color="accentText" />}
         <AppText variant="caption" color="textMuted" isTabular>
-            {formatRelativeTime(item.publishedAt, now)}
+            {text}
         </AppText>
     </View>
 );
 
-const SourceLine = ({ item, feed, now, query, showsSource }) => (
+const SourceLine = ({ item, feed, texts, query, showsSource }) => (
     <View className="mb-1.5 flex-row items-center gap-1.5 pl-8">
         {showsSource && !isEpisode(item) && <Artwork url={feed?.iconUrl} title={feed?.title} size={16} />}
         <HighlightedText
-            text={(!showsSource && item.author) || feed?.title || ""}
+            text={texts.source}
             query={query}
             variant="caption"
             weight="medium"
@@ -57,63 +60,47 @@ const SourceLine = ({ item, feed, now, query, showsSource }) => (
             numberOfLines={1}
             className="flex-1"
         />
-        <Timestamp item={item} now={now} />
+        <Timestamp text={texts.time} isSaved={item.saved} />
     </View>
 );
 
-const ArticleBody = ({ item, excerpt, query }) => {
+const ArticleBody = ({ item, texts, query }) => {
     const isLargeText = useIsLargeText();
 
     return (
         <>
             <View className="flex-1 gap-1">
-                <Title item={item} query={query} numberOfLines={isLargeText ? 5 : 3} />
-                {Boolean(item.title && excerpt) && (
-                    <HighlightedText
-                        text={excerpt}
-                        query={query}
-                        variant="secondary"
-                        color="textMuted"
-                        numberOfLines={2}
-                    />
-                )}
+                <Title text={texts.title} isRead={item.read} query={query} numberOfLines={isLargeText ? 5 : 3} />
+                <Excerpt text={texts.excerpt} query={query} />
             </View>
             {Boolean(item.imageUrl) && !isLargeText && (
-                <View className={`ml-3 mt-0.5 ${item.read ? "opacity-50" : "opacity-100"}`}>
-                    <Artwork url={item.imageUrl} title={getItemTitle(item)} size={THUMBNAIL_SIZE} />
+                <View className={`ml-3 mt-0.5 ${getImageOpacityClass(item)}`}>
+                    <Artwork url={item.imageUrl} title={texts.title} size={THUMBNAIL_SIZE} />
                 </View>
             )}
         </>
     );
 };
 
-const EpisodeBody = ({ item, feed, excerpt, query }) => {
+const EpisodeBody = ({ item, feed, texts, query }) => {
     const isLargeText = useIsLargeText();
 
     return (
         <View className="min-h-14 flex-1 flex-row gap-3 pr-12">
             {!isLargeText && (
-                <View className={item.read ? "opacity-50" : "opacity-100"}>
+                <View className={`mt-0.5 ${getImageOpacityClass(item)}`}>
                     <Artwork url={item.imageUrl ?? feed?.iconUrl} title={feed?.title} size={EPISODE_ARTWORK_SIZE} />
                 </View>
             )}
             <View className="flex-1 gap-1">
-                <Title item={item} query={query} numberOfLines={isLargeText ? 4 : 2} />
-                {Boolean(query && excerpt) && (
-                    <HighlightedText
-                        text={excerpt}
-                        query={query}
-                        variant="secondary"
-                        color="textMuted"
-                        numberOfLines={2}
-                    />
-                )}
+                <Title text={texts.title} isRead={item.read} query={query} numberOfLines={isLargeText ? 4 : 2} />
+                <Excerpt text={texts.excerpt} query={query} />
                 <View className="flex-row items-center gap-1.5">
                     <Icon name="material:headphones" size={14} color="textMuted" />
                     <AppText variant="secondary" color="textMuted" isTabular>
-                        {formatEpisodeLength(item) || "Episode"}
+                        {texts.progress}
                     </AppText>
-                    {isPartlyPlayed(item) && (
+                    {isStarted(item) && item.durationSec > 0 && (
                         <ProgressBar
                             progress={item.playPositionSec / item.durationSec}
                             height={3}
@@ -126,33 +113,40 @@ const EpisodeBody = ({ item, feed, excerpt, query }) => {
     );
 };
 
-const CompactContent = ({ item, feed, now, query, showsSource }) => (
-    <View className="min-h-12 flex-row items-center py-1 pr-4">
+const CompactContent = ({ item, feed, texts, query, showsSource }) => (
+    <View className={`min-h-touch flex-row items-center py-1 ${isEpisode(item) ? "pr-14" : "pr-4"}`}>
         <UnreadDot isUnread={!item.read} />
-        <View className="flex-1 flex-row items-center gap-2.5">
+        <View className="flex-1 flex-row items-center gap-2">
             {showsSource && <Artwork url={feed?.iconUrl} title={feed?.title} size={20} />}
-            <Title item={item} query={query} weight="medium" numberOfLines={1} className="flex-1" />
-            {isEpisode(item) ? <View className="w-7" /> : <Timestamp item={item} now={now} />}
+            <Title
+                text={texts.title}
+                isRead={item.read}
+                query={query}
+                variant="secondary"
+                weight="medium"
+                numberOfLines={1}
+                className="flex-1"
+            />
+            <Timestamp text={texts.time} isSaved={item.saved} />
         </View>
     </View>
 );
 
 /**
- * The presentation of an item, without controls or store access. `item` is an item record, and `feed` needs `title` and
- * `iconUrl`. An episode reserves its trailing edge for a play button. Without `showsSource`, the row shows the author
- * instead of the feed. The words of `query` are highlighted.
+ * The presentation of an item, without controls or store access. It takes the parameters of `getRowTexts`, and
+ * highlights the words of `query`. An episode reserves its trailing edge for a play button.
  */
-export const ItemRowContent = ({ item, feed, now, isCompact, showsSource = true, excerpt = item.summary, query }) => {
-    const sourceProps = { item, feed, now, query, showsSource };
-    if (isCompact) return <CompactContent {...sourceProps} />;
+export const ItemRowContent = (rowProps) => {
+    const { item, feed, query, isCompact, showsSource = true } = rowProps;
+    const partProps = { item, feed, query, showsSource, texts: getRowTexts(rowProps) };
+    if (isCompact) return <CompactContent {...partProps} />;
 
-    const Body = isEpisode(item) ? EpisodeBody : ArticleBody;
     return (
         <View className="py-3.5 pr-4">
-            <SourceLine {...sourceProps} />
+            <SourceLine {...partProps} />
             <View className="flex-row">
                 <UnreadDot isUnread={!item.read} />
-                <Body item={item} feed={feed} excerpt={excerpt} query={query} />
+                {isEpisode(item) ? <EpisodeBody {...partProps} /> : <ArticleBody {...partProps} />}
             </View>
         </View>
     );

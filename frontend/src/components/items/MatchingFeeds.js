@@ -9,6 +9,7 @@ import { Row } from "../common/Row";
 import { HighlightedText } from "./HighlightedText";
 
 const COLLAPSED_FEED_COUNT = 3;
+const KIND_LABELS = { article: "Feed", podcast: "Podcast" };
 
 /** The `feeds` whose title matches `query`, above the item results. */
 export const MatchingFeeds = ({ feeds, query }) => {
@@ -22,9 +23,9 @@ export const MatchingFeeds = ({ feeds, query }) => {
                 {visibleFeeds.map((feed) => (
                     <Row
                         key={feed.id}
-                        label={`Open feed ${feed.title}`}
+                        label={`${feed.title}, ${KIND_LABELS[feed.kind]}`}
                         title={<HighlightedText text={feed.title} query={query} weight="medium" />}
-                        value={feed.kind === "podcast" ? "Podcast" : "Feed"}
+                        value={KIND_LABELS[feed.kind]}
                         leading={<Artwork url={feed.iconUrl} title={feed.title} size={24} />}
                         numberOfLines={1}
                         hasChevron

@@ -1,27 +1,29 @@
 import { isEpisode } from "../../services/library/records";
-import { formatRelativeTime } from "../../utils/formatDate";
-import { formatDuration } from "../../utils/formatDuration";
+import { formatAge, formatRelativeTime } from "../../utils/formatDate";
+import { describeProgress } from "../audio/episodeText";
 
-/** Microblog items have no title, so their text takes its position. */
+/** Microblog items have no title, so their summary serves as one. */
 export const getItemTitle = (item) => item.title || item.summary || "Untitled";
 
-export const isPartlyPlayed = (item) => !item.read && item.playPositionSec > 0 && item.durationSec > 0;
-
-/** "38 min", "12 min left" once started, or "" when the feed gives no duration. */
-export const formatEpisodeLength = (item) => {
-    if (isPartlyPlayed(item)) return `${formatDuration(item.durationSec - item.playPositionSec)} left`;
-    return item.durationSec ? formatDuration(item.durationSec) : "";
+/**
+ * Returns the texts of a row, in reading order; an absent one is falsy. `item` is an item record, and `feed` needs a
+ * `title`. Without `showsSource`, the author replaces the feed. An episode has an excerpt only for a search `query`.
+ */
+export const getRowTexts = ({ item, feed, now, isCompact, showsSource = true, excerpt = item.summary, query }) => {
+    const source = (!showsSource && item.author) || feed?.title || "";
+    const title = getItemTitle(item);
+    if (isCompact) return { source, title, time: formatAge(item.publishedAt, now) };
+    return {
+        source,
+        time: formatRelativeTime(item.publishedAt, now),
+        title,
+        excerpt: Boolean(item.title) && (!isEpisode(item) || Boolean(query)) && excerpt,
+        progress: isEpisode(item) && (describeProgress(item) ?? "Episode"),
+    };
 };
 
-/** Returns the accessible name of the row of `item`. */
-export const getItemLabel = (item, feed, now) =>
-    [
-        getItemTitle(item),
-        feed?.title,
-        formatRelativeTime(item.publishedAt, now),
-        isEpisode(item) && formatEpisodeLength(item),
-        !item.read && "unread",
-        item.saved && "saved",
-    ]
+/** Returns the accessible name of a row: its states, then its visible text, so that voice control can address it. */
+export const getRowLabel = (rowProps) =>
+    [!rowProps.item.read && "Unread", rowProps.item.saved && "Saved", ...Object.values(getRowTexts(rowProps))]
         .filter(Boolean)
         .join(", ");
