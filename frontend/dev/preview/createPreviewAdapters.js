@@ -62,7 +62,7 @@ export const createPreviewAdapters = ({ syncServerUrl, isTest }) => {
             },
         },
         documentPicker: { pickFile },
-        config: { appVersion, syncServerUrl },
+        config: { appVersion, syncServerUrl, isDevelopment: true },
         loadFontData,
         Image,
         WebView: PreviewWebView,

@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+
 import { createServices } from "../../src/services/createServices";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { createFakeClock } from "../fakes/createFakeDeviceState";
@@ -15,9 +17,20 @@ export const createServerResponder =
         return { status: response.status, headers: response.headers, body: await response.text() };
     };
 
+/** Keys and ids decide ties and merges, so a test can be repeated only when they repeat. */
+const createRepeatableRandom = () => {
+    let callCount = 0;
+    const getNextDigest = () => createHash("sha256").update(String(callCount++)).digest();
+    return {
+        getRandomBytes: (count) => new Uint8Array(getNextDigest().subarray(0, count)),
+        createUuid: () => getNextDigest().toString("hex", 0, 16),
+    };
+};
+
 /** Devices with real services on fake adapters, which share an in-memory sync server, feeds and the true time. */
 export const createSyncHarness = (serverOptions) => {
     const clock = createFakeClock();
+    const random = createRepeatableRandom();
     const publishedAt = clock.getTime() - DAY_MS;
     const server = createSyncServer({ clock, ...serverOptions });
     const forwardToServer = createServerResponder(server);
@@ -39,7 +52,7 @@ export const createSyncHarness = (serverOptions) => {
         responsesByUrl.set(url, { body: buildRssFeed(feed) });
     };
 
-    const addDevice = async ({ clockSkewMs = 0, starts = true, ...overrides } = {}) => {
+    const addDevice = async ({ clockSkewMs = 0 } = {}) => {
         const { writeFaults, keyValueStorage, fileStorage, secretStorage } = createFakeAdapters();
         const deviceClock = { ...clock, getTime: () => clock.getTime() + clockSkewMs };
         const device = {
@@ -48,7 +61,7 @@ export const createSyncHarness = (serverOptions) => {
             /** Builds new services on the same storage, as a new process does. */
             launch: () => {
                 const storage = { writeFaults, keyValueStorage, fileStorage, secretStorage };
-                const adapters = createFakeAdapters({ ...storage, clock: deviceClock, ...overrides });
+                const adapters = createFakeAdapters({ ...storage, clock: deviceClock, random });
                 adapters.fetch.setDefaultResponse((request) =>
                     request.url.includes("/sync") && request.headers.authorization?.startsWith("Bearer")
                         ? device.handleSyncRequest(request, forwardToServer)
@@ -80,7 +93,7 @@ export const createSyncHarness = (serverOptions) => {
                 return device.library.flush();
             },
         };
-        if (starts) await device.restart();
+        await device.restart();
         return device;
     };
 

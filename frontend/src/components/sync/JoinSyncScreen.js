@@ -3,6 +3,7 @@ import { useForm } from "react-hook-form";
 
 import { useAdapters, useServices } from "../../hooks/AppContext";
 import { useAction, usePendingAction } from "../../hooks/useAction";
+import { useDiscardPrompt } from "../../hooks/useDiscardPrompt";
 import { useSyncDetails } from "../../hooks/useSyncStatus";
 import { parseServerUrl } from "../../services/sync/parseServerUrl";
 import { parseSyncKey } from "../../services/sync/syncKey";
@@ -37,9 +38,10 @@ export const JoinSyncScreen = ({ initialKey = "", initialServerAddress, onJoined
     const runAction = useAction();
     const [runJoin, isJoining] = usePendingAction();
     const [submittedFields, setSubmittedFields] = useState(null);
-    const { control, handleSubmit, setError, setValue } = useForm({
+    const { control, handleSubmit, setError, setValue, formState } = useForm({
         defaultValues: { keyText: initialKey, serverAddress: initialServerAddress ?? serverUrl },
     });
+    const { dialogProps, leaveScreen } = useDiscardPrompt(formState.isDirty);
     const isKeyMissing = isEnabled && syncKey === null;
 
     const askToJoin = handleSubmit(({ keyText, serverAddress }) =>
@@ -49,7 +51,7 @@ export const JoinSyncScreen = ({ initialKey = "", initialServerAddress, onJoined
     const joinDataSet = async () => {
         try {
             await sync.joinDataSet(submittedFields);
-            onJoined?.();
+            if (onJoined) leaveScreen(onJoined);
         } catch (error) {
             if (!error.code?.startsWith("sync-")) throw error;
             const fieldName = KEY_ERROR_CODES.includes(error.code) ? "keyText" : "serverAddress";
@@ -111,6 +113,7 @@ export const JoinSyncScreen = ({ initialKey = "", initialServerAddress, onJoined
                 onConfirm={() => runJoin(joinDataSet)}
                 onClose={() => setSubmittedFields(null)}
             />
+            <ConfirmationDialog {...dialogProps} />
         </FormScreen>
     );
 };

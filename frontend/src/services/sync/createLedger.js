@@ -148,6 +148,7 @@ export const createLedger = ({ adapters: { clock }, library, settings }) => {
         resolveKey,
         recordUserEdit,
         setFetchedFields: (key, fetchedFields) => table.update(key, { fetchedFields }),
+        setUpdatedAt: (key, updatedAt) => table.update(key, { updatedAt }),
         putPending,
         putAcknowledged,
         acknowledgeVersion,

@@ -39,9 +39,9 @@ export const createSyncRunner = (services, { replica, connect, handleDeletion })
         const reportProgress = (progress) => signal.aborted || store.setState({ progress });
         const run = { ...services, ...(await connect(signal)), replica, pageSize, reportProgress };
         const unreadableCount = await pullChanges(run);
-        const refusals = await pushChanges(run);
         // A failed fetch is shown on its feed, and a failed write by the library.
         if (await replica.completeCollectionChanges()) fetchPromise = refresh.refreshDueFeeds().catch(() => {});
+        const refusals = await pushChanges(run);
         const quotaError = refusals.find((error) => error.code === "sync-quota-exceeded");
         if (quotaError) throw quotaError;
         await settings.setSetting("lastSyncAt", adapters.clock.getTime());

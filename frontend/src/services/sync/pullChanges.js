@@ -5,21 +5,19 @@ import { isSameValue, RECORD_TYPE_NAMES } from "./recordTypes";
 const FLUSH_INTERVAL_RECORD_COUNT = 50;
 
 /** Compares as the server does: the later version wins, and on a tie the bytewise greater payload. */
-const isRemoteWinner = async ({ codec }, { local, remote, payload }, yieldIfDue) => {
-    if (!local) return true;
-    if (remote.updatedAt !== local.updatedAt) return remote.updatedAt > local.updatedAt;
-    if (isSameValue(remote.value, local.value)) return false;
-    // The server has already compared an acknowledged version with this one.
-    return !local.isPending || payload > (await codec.encodeEntry(local, yieldIfDue)).payload;
-};
-
 const mergeRecord = async (run, { remote, payload }, yieldIfDue) => {
     const { ledger, recordMerger } = run.replica;
     const local = ledger.getEntry(remote.key);
-    const isWinner = await isRemoteWinner(run, { local, remote, payload }, yieldIfDue);
+    const isConflictingTie = local?.updatedAt === remote.updatedAt && !isSameValue(local.value, remote.value);
+    if (!isConflictingTie) return recordMerger.mergeRemoteVersion(remote, !local || remote.updatedAt > local.updatedAt);
+
+    // The server has already compared an acknowledged version with this one.
+    const isRemoteWinner = !local.isPending || payload > (await run.codec.encodeEntry(local, yieldIfDue)).payload;
     const wasEditedMeanwhile = ledger.getEntry(remote.key) !== local;
     if (wasEditedMeanwhile) return mergeRecord(run, { remote, payload }, yieldIfDue);
-    recordMerger.mergeRemoteVersion(remote, isWinner);
+    // A payload can change before the push, with its snapshot. One more millisecond keeps the outcome on the server.
+    if (!isRemoteWinner) ledger.setUpdatedAt(local.key, local.updatedAt + 1);
+    recordMerger.mergeRemoteVersion(remote, isRemoteWinner);
 };
 
 /** Applies and stores one page. Returns the number of records that could not be read. */

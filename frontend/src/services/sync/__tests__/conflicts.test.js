@@ -46,6 +46,18 @@ describe("last write wins", () => {
         }
     });
 
+    test("devices agree on a tie between saves whose snapshot changes before the push", async () => {
+        const { phone, tablet, clock, syncDevices } = await createPairedDevices();
+        for (let round = 0; round < 16; round++) {
+            clock.advanceTime(MINUTE_MS);
+            await phone.itemStates.setSaved(phone.getItem("First").key, true, round + 100);
+            await tablet.itemStates.setSaved(tablet.getItem("First").key, true, round + 200);
+            await renameFeed(phone, NEWS_URL, `Title ${round}`);
+            await syncDevices(phone, tablet, phone);
+            expect(tablet.getItem("First").savedAt).toBe(phone.getItem("First").savedAt);
+        }
+    });
+
     test("a device whose clock is behind can replace a version that it has seen", async () => {
         const { phone, tablet, syncDevices } = await createPairedDevices({ phoneOptions: { clockSkewMs: -HOUR_MS } });
         await renameFeed(tablet, NEWS_URL, "Earlier");

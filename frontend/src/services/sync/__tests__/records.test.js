@@ -136,6 +136,15 @@ describe("item states", () => {
         expect(tablet.unreadCounts.getUnreadCount(tablet.getFeed(NEWS_URL).id)).toBe(3);
     });
 
+    test("a read state also marks a duplicate that the reading device had not fetched", async () => {
+        const { phone, tablet, publishFeed, syncDevices } = await createPairedDevices();
+        publishFeed("https://digest.example/feed", [{ title: "Copy", url: `${NEWS_URL}/First` }]);
+        await tablet.subscribe("https://digest.example/feed");
+        await phone.editItem("First", { read: true });
+        await syncDevices(phone, tablet);
+        expect(tablet.getItem("Copy").read).toBe(true);
+    });
+
     test("an article's read state expires after a year, and an episode's never", async () => {
         const { phone, server, clock } = await createPairedDevices();
         await phone.editItem("First", { read: true });
