@@ -10,7 +10,7 @@ const postMessage = (message) => fireEvent(getWebView(), "message", JSON.stringi
 const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(500));
 
-const openReader = async (item = {}) => {
+const pushReader = async (item) => {
     let itemKey;
     const app = await renderApp({
         prepare: async ({ services }) => {
@@ -20,10 +20,15 @@ const openReader = async (item = {}) => {
     await finishAnimations();
     await act(() => router.push(`/reader?key=${itemKey}`));
     await screen.findByTestId("web-view");
+    return Object.assign(app, { getItem: () => app.services.library.items.get(itemKey) });
+};
+
+const openReader = async (item = {}) => {
+    const app = await pushReader(item);
     await postMessage({ type: "ready" });
     await waitFor(() => expect(getInjectedText()).toContain("startTracking"));
     await postMessage({ type: "position", currentIndex: 0, firstIndex: 0, lastIndex: 0, isHeadlineVisible: false });
-    return { ...app, getItem: () => app.services.library.items.get(itemKey) };
+    return app;
 };
 
 const selectMenuAction = async (name) => {
@@ -107,4 +112,28 @@ test("a tapped image opens in the viewer", async () => {
 test("an unknown key shows that the article was not found", async () => {
     await renderApp({ route: "/reader?key=unknown" });
     expect(await screen.findByText("Article not found")).toBeOnTheScreen();
+});
+
+describe("an episode's key", () => {
+    const openEpisode = async () => {
+        const episode = {
+            audio: { url: "https://audio.example/1.mp3" },
+            html: "<p>12:34 Bridges</p><script></script>",
+        };
+        const app = await pushReader(episode);
+        await finishAnimations();
+        return app;
+    };
+
+    test("opens the episode screen and leaves the episode unread", async () => {
+        const { getPathname, getItem } = await openEpisode();
+        expect(getPathname()).toBe(`/episode/${getItem().key}`);
+        expect(getItem().read).toBe(false);
+    });
+
+    test("shows sanitized notes with timestamp links", async () => {
+        await openEpisode();
+        expect(getWebView().props.html).toMatch(/class="timestamp"[^>]*>12:34</);
+        expect(getWebView().props.html).not.toContain("<script");
+    });
 });

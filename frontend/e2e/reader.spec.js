@@ -131,6 +131,16 @@ test("changing the font size keeps the paragraph in position", async ({ app, pag
     expect(Math.abs(await getTop(paragraph))).toBeLessThan(4);
 });
 
+test("widening the screen keeps the article in view", async ({ app, page, site }) => {
+    await subscribeToJournal({ app, site }, [{ html: buildParagraphs(30) }, {}]);
+    await openFromList(app, "Article 1");
+    await scrollToArticle(page, "Article 2");
+    await expectRead(app, "Article 1", true);
+    await page.setViewportSize({ width: 844, height: 390 });
+    await expect.poll(() => evaluateInReader(page, () => window.innerWidth)).toBeGreaterThan(700);
+    await expect(getHeadline(page, "Article 2")).toBeInViewport();
+});
+
 test("an image that loads above the viewport does not move the text", async ({ app, page, site }) => {
     const imageUrl = "https://journal.example/slow.svg";
     const body = '<svg xmlns="http://www.w3.org/2000/svg" width="300" height="400"/>';

@@ -70,6 +70,7 @@ test("reader: next article and end of list", async ({ app, page, site }) => {
 
     await scrollToArticle(page, EXCERPT.title);
     await scrollToTop(getReaderFrame(page).locator(".list-end"));
+    await expect(getReaderFrame(page).getByText("That's everything")).toBeInViewport();
     await app.captureScreen("reader-list-end");
 });
 

@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import { Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,6 +15,7 @@ const ViewerContent = ({ image, onClose }) => {
 
     return (
         <ThemeScope className="flex-1" onAccessibilityEscape={onClose}>
+            <StatusBar style="light" />
             <ZoomableImage image={image} zoom={zoom} />
             <View
                 className="absolute flex-row rounded-full bg-inverse px-1"

@@ -70,7 +70,7 @@ const NotesPage = ({ bodyHtml, fontCss, onSeek }) => {
 
 /**
  * The sanitized show notes of `item`, below an optional `header` element. It is as tall as its content and has no
- * padding, so it belongs in a ScrollView on the "background" color. With `onSeek(seconds)`, timestamps are links.
+ * padding, so it belongs in a ScrollView. With `onSeek(seconds)`, timestamps are links.
  */
 export const NotesView = ({ item, header, onSeek }) => {
     const notesHtml = useNotesHtml(item, Boolean(onSeek));

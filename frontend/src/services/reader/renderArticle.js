@@ -49,10 +49,11 @@ const renderHeader = (item, feed, readingMinutes) => {
     const hasAuthor = Boolean(item.author) && item.author !== feed?.title;
     const author = hasAuthor ? `<span class="author">${escapeHtml(item.author)}</span>` : "";
     const details = [formatLongDate(item.publishedAt), readingMinutes && `${readingMinutes} min read`].filter(Boolean);
+    const detailsHtml = details.map((detail) => `<span class="detail">${detail}</span>`).join(" · ");
     return `<header>
 <div class="source">${icon}<bdi>${escapeHtml(feed?.title ?? "")}</bdi></div>
 <h1 class="headline">${escapeHtml(getArticleTitle(item))}</h1>
-<p class="byline">${author}<bdi>${details.join(" · ")}</bdi></p>
+<p class="byline">${author}<bdi>${detailsHtml}</bdi></p>
 </header>`;
 };
 

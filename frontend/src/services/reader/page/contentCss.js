@@ -15,6 +15,7 @@ export const CONTENT_CSS = `
 .content :is(h1, h2, h3, h4, h5, h6) + * { margin-top: 0; }
 .content :is(h1, h2, h3, h4, h5, h6) a { text-decoration: none; }
 .notes .content :is(h1, h2, h3) { font-size: 1.06em; }
+[dir="ltr"] .content p:not([dir]) { unicode-bidi: plaintext; }
 [dir="rtl"] .content { line-height: 1.8; }
 [dir="rtl"] .content * { letter-spacing: 0; }
 
@@ -61,7 +62,9 @@ export const CONTENT_CSS = `
 .content :is(figcaption, caption, .image-fallback) {
     font: max(12px, 0.76rem) / 1.45 var(--sans); color: var(--color-text-muted); text-align: start;
 }
-.content figcaption { margin-top: 0.6rem; }
+.content figcaption { margin: 0.6rem 0 1.4rem; }
+.content figure figcaption, .content img:has(+ figcaption), .content :has(+ figcaption) img { margin-bottom: 0; }
+.content :has(+ figcaption) { margin-bottom: 0; }
 .content caption { padding-bottom: 0.6em; }
 .content .image-fallback {
     display: block; margin: 1.4rem 0; padding: 24px 16px; border: 1px dashed var(--color-track);

@@ -4,6 +4,7 @@
 export const CONTENT_SCRIPT = String.raw`
 const MAX_ICON_SIZE = 72;
 const MAX_SHORT_CELL_LENGTH = 18;
+const BLOCK_SELECTOR = ":not(a, b, em, i, span, strong, u)";
 const IMAGE_LINK_PATTERN = /\.(avif|gif|jpe?g|png|svg|webp)([?#]|$)/i;
 
 const postToApp = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
@@ -16,9 +17,11 @@ const showAltText = (image) => {
     image.replaceWith(fallback);
 };
 
+const hasTextInBlock = (element) => element.parentElement.closest(BLOCK_SELECTOR).textContent.trim() !== "";
+
 const markInlineImage = (image) => {
-    const hasTextBeside = image.parentElement.closest(":not(a, span)").textContent.trim() !== "";
-    if (hasTextBeside && image.width <= MAX_ICON_SIZE && image.height <= MAX_ICON_SIZE) image.classList.add("inline");
+    const isIcon = image.width <= MAX_ICON_SIZE && image.height <= MAX_ICON_SIZE;
+    if (isIcon && hasTextInBlock(image)) image.classList.add("inline");
 };
 
 const prepareImage = (image) => {
@@ -40,7 +43,13 @@ const prepareTable = (table) => {
     scroller.append(table);
 };
 
+// Images and paragraphs have margins, so a line break in a block without text only adds a gap.
+const removeSpacerBreak = (lineBreak) => {
+    if (!hasTextInBlock(lineBreak)) lineBreak.remove();
+};
+
 const prepareContent = (root) => {
+    root.querySelectorAll("br:not(pre br)").forEach(removeSpacerBreak);
     root.querySelectorAll("img").forEach(prepareImage);
     root.querySelectorAll("table").forEach(prepareTable);
 };

@@ -21,7 +21,7 @@ html {
 }
 /* The injected script anchors the scroll position, because WebKit has no scroll anchoring. */
 html, body { margin: 0; overflow-anchor: none; }
-html.notes { background: var(--color-background); color: var(--color-text-secondary); font-family: var(--sans); }
+html.notes { color-scheme: normal; background: none; color: var(--color-text-secondary); font-family: var(--sans); }
 .notes body { display: flow-root; overflow: hidden; line-height: 1.55; letter-spacing: -0.011em; }
 .reader body::before, .reader body::after {
     content: ""; position: fixed; z-index: 1; inset: auto 0 0; height: ${TOOLBAR_CLEARANCE}px; pointer-events: none;
@@ -44,11 +44,12 @@ article { padding-top: ${SPACING.sm}px; padding-bottom: ${SPACING.xl}px; }
 .source img { flex: none; width: 1.45em; height: 1.45em; border-radius: 0.36em; object-fit: cover; }
 .source bdi { min-width: 0; }
 .headline {
-    margin: 12px 0; color: var(--color-text); letter-spacing: -0.018em;
+    margin: 12px 0; color: var(--color-text); letter-spacing: -0.018em; word-spacing: 0.05em;
     font: 600 clamp(1.2rem, 9.5vw, 1.7rem) / 1.15 var(--serif); text-wrap: pretty;
 }
 [dir="rtl"] .headline { letter-spacing: 0; line-height: 1.35; }
 .byline { margin: 0 0 ${SPACING.lg}px; }
+.byline .detail { display: inline-block; }
 .byline .author { display: block; color: var(--color-text-secondary); }
 
 .notice {

@@ -26,25 +26,29 @@ const captureAnchor = () => {
     let element = slot;
     for (let child = slot; child; child = findVisibleChild(child)) element = child;
     const ratio = getScrolledRatio(element);
-    anchor = { element, ratio, y: getDocumentY(element, ratio), slot, slotY: getDocumentY(slot, 0) };
+    anchor = { element, ratio, y: getDocumentY(element, ratio), slot, slotY: getDocumentY(slot, 0), scrollY: window.scrollY };
+};
+
+// The browser clamps scrollY when the document shrinks, which must not count as scrolling by the user.
+const getUnclampedScrollY = () => {
+    const isAtBottom = window.scrollY >= document.documentElement.scrollHeight - window.innerHeight - 1;
+    return isAtBottom ? Math.max(window.scrollY, anchor.scrollY) : window.scrollY;
 };
 
 // Scrolling by script stops momentum on iOS, so it happens only when the anchor has really moved.
-const restoreAnchor = (scrollY = window.scrollY) => {
+const restoreAnchor = () => {
     if (anchor) {
         const { element, ratio, y, slot, slotY } = anchor;
         const shift = element.isConnected ? getDocumentY(element, ratio) - y : getDocumentY(slot, 0) - slotY;
-        if (Math.abs(shift) >= 1) window.scrollTo(0, scrollY + shift);
+        if (Math.abs(shift) >= 1) window.scrollTo(0, getUnclampedScrollY() + shift);
     }
     captureAnchor();
 };
 
 const changeLayout = (applyChange) => {
     restoreAnchor();
-    // The browser clamps scrollY when the document shrinks, so the value from before the change is needed.
-    const scrollY = window.scrollY;
     applyChange();
-    restoreAnchor(scrollY);
+    restoreAnchor();
 };
 `;
 
