@@ -5,7 +5,7 @@ import "react-native-gesture-handler/jestSetup";
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 
-// react-native-sortables needs two functions that Reanimated's mock stubs or omits. The mock module itself is extended,
+// react-native-sortables needs functions that Reanimated's mock stubs or omits. The mock module itself is extended,
 // because expo-router's testing library installs it again.
 jest.mock("react-native-reanimated/mock", () => {
     const reanimatedMock = jest.requireActual("react-native-reanimated/mock");
@@ -17,6 +17,7 @@ jest.mock("react-native-reanimated/mock", () => {
                 this.value = modifier(this.value);
             },
         }),
+        useAnimatedRef: () => require("react").useRef(null),
         useFrameCallback: () => ({ setActive: () => {} }),
     };
 });

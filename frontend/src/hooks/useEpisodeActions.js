@@ -2,14 +2,16 @@ import { cleanLinkUrl } from "../services/content/cleanUrl";
 import { getEpisodeTitle } from "../services/playback/getEpisodeTitle";
 import { useAdapters, useServices } from "./AppContext";
 import { useAction } from "./useAction";
+import { useItemActions } from "./useItemActions";
 import { useIsQueued, usePlayback } from "./usePlayback";
 import { useQueueActions } from "./useQueueActions";
 
 /** Returns the actions on the episode `item` by name, each `{ label, icon, onPress, isDisabled? }`. Null without `item`. */
 export const useEpisodeActions = (item) => {
-    const { haptics, sharing } = useAdapters();
-    const { itemStates, playback } = useServices();
+    const { sharing } = useAdapters();
+    const { playback } = useServices();
     const runAction = useAction();
+    const getItemActions = useItemActions();
     const queueActions = useQueueActions();
     const isQueued = useIsQueued(item?.key);
     const isCurrent = usePlayback((state) => state.itemKey === item?.key);
@@ -17,10 +19,7 @@ export const useEpisodeActions = (item) => {
 
     // The audio URL is never shared: that of a private feed contains the subscriber's token.
     const shareUrl = cleanLinkUrl(item.link);
-    const toggleSaved = () => {
-        haptics.triggerImpact();
-        runAction(() => itemStates.setSaved(item.key, !item.saved));
-    };
+    const saveAction = getItemActions(item).save;
 
     return {
         toggleQueued: {
@@ -41,9 +40,9 @@ export const useEpisodeActions = (item) => {
             onPress: () => runAction(() => playback.setPlayed(item.key, !item.read)),
         },
         toggleSaved: {
-            label: item.saved ? "Unsave" : "Save",
+            label: saveAction.shortLabel,
             icon: item.saved ? "bookmark" : "bookmark-outline",
-            onPress: toggleSaved,
+            onPress: saveAction.onPress,
         },
         share: {
             label: "Share",

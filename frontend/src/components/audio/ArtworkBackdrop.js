@@ -20,7 +20,7 @@ export const ArtworkBackdrop = ({ url, height }) => {
                 contentFit="cover"
                 blurRadius={BLUR_RADIUS}
                 accessibilityLabel=""
-                style={[IMAGE_STYLE, { opacity: isDark ? 0.55 : 0.4 }]}
+                style={[IMAGE_STYLE, { opacity: isDark ? 0.45 : 0.4 }]}
             />
             <LinearGradient
                 colors={[`${colors.background}00`, colors.background]}

@@ -3,17 +3,14 @@ import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
 import { Row } from "../common/Row";
 
-export const getChapterTitle = (chapter, index) => chapter.title || `Chapter ${index + 1}`;
-
 /** One Row per chapter. `currentIndex` is -1 when none is playing. `onSelect` receives the start in seconds. */
 export const ChapterList = ({ chapters, currentIndex, onSelect }) =>
-    chapters.map((chapter, index) => {
+    chapters.map(({ startSec, title }, index) => {
         const isCurrent = index === currentIndex;
-        const title = getChapterTitle(chapter, index);
-        const startText = formatClockTime(chapter.startSec);
+        const startText = formatClockTime(startSec);
         return (
             <Row
-                key={index}
+                key={startSec}
                 title={title}
                 label={[title, startText, isCurrent && "current chapter"].filter(Boolean).join(", ")}
                 titleColor={isCurrent ? "accentText" : "text"}
@@ -27,7 +24,7 @@ export const ChapterList = ({ chapters, currentIndex, onSelect }) =>
                         </AppText>
                     </>
                 }
-                onPress={() => onSelect(chapter.startSec)}
+                onPress={() => onSelect(startSec)}
             />
         );
     });

@@ -26,15 +26,23 @@ const useEpisodeBadges = (itemKey, isInQueueList) => {
     ].filter(Boolean);
 };
 
-const StatusLine = ({ text, isError, progress, badges }) => (
-    <View className="mt-0.5 flex-row items-center gap-1.5">
-        {progress !== null && <ProgressBar progress={progress} className="min-w-6 max-w-24 flex-1" />}
-        <AppText variant="caption" color={isError ? "danger" : "textMuted"} isTabular className="shrink">
-            {text}
-        </AppText>
-        {badges.map(({ icon }) => (
-            <Icon key={icon} name={icon} size={15} color="accentText" />
-        ))}
+/** The source and the status share a line when they fit. A progress bar always gets its own line. */
+const Details = ({ source, text, isError, progress, badges }) => (
+    <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        {Boolean(source) && (
+            <AppText variant="caption" weight="medium" color="textSecondary" numberOfLines={1} className="shrink">
+                {source}
+            </AppText>
+        )}
+        <View className={`shrink flex-row items-center gap-1.5 ${progress === null ? "w-auto" : "w-full"}`}>
+            {progress !== null && <ProgressBar progress={progress} className="min-w-6 max-w-24 flex-1" />}
+            <AppText variant="caption" color={isError ? "danger" : "textMuted"} isTabular className="shrink">
+                {text}
+            </AppText>
+            {badges.map(({ icon }) => (
+                <Icon key={icon} name={icon} size={15} color="accentText" />
+            ))}
+        </View>
     </View>
 );
 
@@ -64,10 +72,10 @@ export const EpisodeRow = memo(function EpisodeRow({
     if (!item) return null;
 
     const title = getEpisodeTitle(item);
-    const dateText = formatShortDate(item.publishedAt, clock.getTime());
-    const overline = hasShowTitle ? feed?.title : dateText;
+    const source = hasShowTitle && feed?.title;
+    const dateText = !(source && isStarted(item)) && formatShortDate(item.publishedAt, clock.getTime());
     const rowStatus = status ?? {
-        text: joinDetails(hasShowTitle && !isStarted(item) && dateText, describeProgress(item)),
+        text: joinDetails(dateText, describeProgress(item)),
         progress: isStarted(item) && item.durationSec ? item.playPositionSec / item.durationSec : null,
     };
     const openMenu = () => onOpenMenu(itemKey);
@@ -78,22 +86,17 @@ export const EpisodeRow = memo(function EpisodeRow({
         <View className={`flex-row items-center pr-3.5 ${className}`}>
             {dragHandle}
             <Touchable
-                label={[title, overline, rowStatus.text, ...badges.map(({ label }) => label)]
-                    .filter(Boolean)
-                    .join(", ")}
+                label={[title, source, rowStatus.text, ...badges.map(({ label }) => label)].filter(Boolean).join(", ")}
                 accessibilityActions={rowActions.map(({ label }) => ({ name: label, label }))}
                 onAccessibilityAction={({ nativeEvent }) =>
                     rowActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
                 }
                 onPress={() => onOpen(item)}
                 onLongPress={openMenu}
-                className={`flex-1 flex-row items-center gap-3 self-stretch py-2.5 ${dragHandle ? "pl-0" : "pl-4"}`}
+                className={`flex-1 flex-row items-center gap-3 self-stretch py-3 ${dragHandle ? "pl-0" : "pl-4"}`}
             >
                 {hasArtwork && <EpisodeArtwork item={item} size={isNarrow ? 48 : artworkSize} />}
                 <View className="flex-1">
-                    <AppText variant="caption" weight="medium" color="textMuted" numberOfLines={1}>
-                        {overline}
-                    </AppText>
                     <AppText
                         weight={item.read ? "regular" : "semibold"}
                         color={item.read ? "textMuted" : "text"}
@@ -101,7 +104,7 @@ export const EpisodeRow = memo(function EpisodeRow({
                     >
                         {title}
                     </AppText>
-                    <StatusLine {...rowStatus} badges={status ? [] : badges} />
+                    <Details source={source} {...rowStatus} badges={status ? [] : badges} />
                 </View>
             </Touchable>
             {trailing ?? (

@@ -19,7 +19,7 @@ import { getQueueMoveActions } from "./queueMoveActions";
 const DragHandle = () => (
     <Sortable.Handle>
         <View aria-hidden testID="drag-handle" className="h-16 w-touch items-center justify-center">
-            <Icon name="material:drag-vertical" size={24} color="textMuted" />
+            <Icon name="reorder-two" size={22} color="textMuted" />
         </View>
     </Sortable.Handle>
 );

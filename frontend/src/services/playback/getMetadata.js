@@ -1,4 +1,5 @@
 import { formatClockTime } from "../../utils/formatDuration";
+import { getEpisodeTitle } from "./getEpisodeTitle";
 
 /** Returns what the lock screen and the car show. Android has only two lines, so `artist` holds the remaining time. */
 export const getMetadata = (library, { itemKey, remainingSec }) => {
@@ -6,7 +7,7 @@ export const getMetadata = (library, { itemKey, remainingSec }) => {
     const showTitle = library.feeds.get(item.feedId)?.title ?? "";
     const remainingText = remainingSec === null ? null : `${formatClockTime(remainingSec)} left`;
     return {
-        title: item.title || "Untitled episode",
+        title: getEpisodeTitle(item),
         artist: [remainingText, showTitle].filter(Boolean).join(" · "),
         album: showTitle,
     };

@@ -6,7 +6,7 @@ import { AppText } from "../../common/AppText";
 import { Icon } from "../../common/Icon";
 import { Sheet } from "../../common/Sheet";
 import { Touchable } from "../../common/Touchable";
-import { ChapterList, getChapterTitle } from "../ChapterList";
+import { ChapterList } from "../ChapterList";
 
 /** Shows the current chapter and opens the chapter list. Renders nothing for an episode without chapters. */
 export const ChapterButton = () => {
@@ -25,8 +25,7 @@ export const ChapterButton = () => {
     }
     if (chapters.length === 0) return null;
 
-    const currentChapter = chapters[chapterIndex];
-    const title = currentChapter && getChapterTitle(currentChapter, chapterIndex);
+    const title = chapters[chapterIndex]?.title;
     const selectChapter = (startSec) => {
         playback.seekTo(startSec);
         setIsSheetVisible(false);

@@ -39,7 +39,7 @@ export const NowPlaying = ({ item, feed }) => {
 
     return (
         <ScrollView
-            contentContainerClassName={`w-full max-w-[528px] grow justify-center self-center px-6 ${isShort ? "gap-2 pb-2" : "gap-6 pb-8"}`}
+            contentContainerClassName={`w-full max-w-[528px] grow justify-center self-center px-6 ${isShort ? "gap-2 pb-2" : "gap-6 pb-2"}`}
             alwaysBounceVertical={false}
         >
             <FlexibleArtwork item={item} maxSize={Math.min(MAX_ARTWORK_SIZE, width * ARTWORK_WIDTH_RATIO)} />

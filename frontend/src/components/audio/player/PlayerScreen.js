@@ -78,7 +78,7 @@ const ActivePlayer = ({ item }) => {
         <Screen
             isModal
             header={<PlayerHeader actions={headerActions} />}
-            backdrop={!isQueueVisible && <ArtworkBackdrop url={getArtworkUrl(item, feed)} height="72%" />}
+            backdrop={!isQueueVisible && <ArtworkBackdrop url={getArtworkUrl(item, feed)} height="64%" />}
         >
             {isQueueVisible ? (
                 <PlayerQueue item={item} onOpen={openEpisode} onOpenMenu={setMenuItemKey} />

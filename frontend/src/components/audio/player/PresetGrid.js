@@ -10,7 +10,7 @@ export const PresetGrid = ({ presets, selectedValue, onSelect }) => (
                 label={label}
                 variant={value === selectedValue ? "primary" : "secondary"}
                 onPress={() => onSelect(value)}
-                className="min-w-[30%] grow"
+                className="grow basis-[30%]"
             />
         ))}
     </View>

@@ -6,7 +6,7 @@ import { IconButton } from "../../common/IconButton";
 import { PlayButton } from "../PlayButton";
 import { SleepTimerButton } from "./SleepTimerButton";
 
-const SKIP_BUTTON_SIZES = { size: 52, iconSize: 36 };
+const SKIP_BUTTON_SIZES = { size: 52, iconSize: 32 };
 
 export const TransportControls = ({ item }) => {
     const { skipBack, skipForward, skipToNext } = useTransportControls();

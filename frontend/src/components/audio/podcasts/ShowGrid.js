@@ -31,16 +31,20 @@ const ShowTile = memo(function ShowTile({ feed, size }) {
             style={{ width: size }}
         >
             <Artwork url={feed.iconUrl} title={feed.title} size={size} radius={RADII.button} />
-            <CountBadge count={unplayedCount} isFilled className="absolute right-1.5 top-1.5" />
             <AppText variant="caption" weight="medium" color="textSecondary" numberOfLines={2}>
                 {feed.title}
             </AppText>
+            {unplayedCount > 0 && (
+                <View className="absolute -right-2 -top-2 rounded-full bg-background p-0.5">
+                    <CountBadge count={unplayedCount} isFilled />
+                </View>
+            )}
         </Touchable>
     );
 });
 
 export const ShowGrid = ({ feeds, contentWidth }) => (
-    <View className="gap-1 px-4">
+    <View className="gap-2 px-4">
         <SectionHeader title="Shows" />
         <View className="flex-row flex-wrap" style={{ columnGap: COLUMN_GAP, rowGap: SPACING.md }}>
             {feeds.map((feed) => (

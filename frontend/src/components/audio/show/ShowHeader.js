@@ -5,7 +5,6 @@ import { useUnreadCount } from "../../../hooks/useLibrary";
 import { formatCount } from "../../../utils/formatNumber";
 import { AppText } from "../../common/AppText";
 import { Artwork } from "../../common/Artwork";
-import { Banner } from "../../common/Banner";
 import { IconButton } from "../../common/IconButton";
 import { Pill } from "../../common/Pill";
 import { SectionHeader } from "../../common/SectionHeader";
@@ -32,7 +31,7 @@ const Description = ({ text }) => {
     );
 };
 
-export const ShowHeader = ({ feed, onRefresh, onOpenSettings, onOpenList }) => {
+export const ShowHeader = ({ feed, notice, onOpenSettings, onOpenList }) => {
     const coverSize = Math.min(MAX_COVER_SIZE, useWindowDimensions().width * COVER_WIDTH_RATIO);
     const unplayedCount = useUnreadCount(feed.id);
 
@@ -51,9 +50,7 @@ export const ShowHeader = ({ feed, onRefresh, onOpenSettings, onOpenList }) => {
                 {Boolean(feed.description) && <Description text={feed.description} />}
             </View>
             <Pill icon="options-outline" label="Podcast settings" onPress={onOpenSettings} className="self-center" />
-            {Boolean(feed.lastError) && (
-                <Banner tone="warning" message={feed.lastError} action={{ label: "Retry", onPress: onRefresh }} />
-            )}
+            {notice && <View className="-mx-4">{notice}</View>}
             <SectionHeader
                 title="Episodes"
                 detail={unplayedCount > 0 ? `${formatCount(unplayedCount)} unplayed` : null}

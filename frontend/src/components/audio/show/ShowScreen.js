@@ -2,18 +2,17 @@ import { FlashList } from "@shopify/flash-list";
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { SPACING } from "../../../constants/theme";
-import { useServices } from "../../../hooks/AppContext";
-import { usePendingAction } from "../../../hooks/useAction";
 import { useAppStatus } from "../../../hooks/useAppStatus";
 import { useFeed } from "../../../hooks/useLibrary";
+import { useListRefresh } from "../../../hooks/useListRefresh";
 import { useOpenItem } from "../../../hooks/useOpenItem";
 import { useShowEpisodeKeys } from "../../../hooks/useShowEpisodeKeys";
-import { useToast } from "../../../hooks/useToast";
-import { formatQuantity } from "../../../utils/formatNumber";
+import { getScopeHref } from "../../../utils/listScope";
 import { ActionMenuSheet } from "../../common/ActionMenuSheet";
 import { AppRefreshControl } from "../../common/AppRefreshControl";
 import { EmptyState } from "../../common/EmptyState";
 import { IconButton } from "../../common/IconButton";
+import { FeedErrorNotice } from "../../items/FeedErrorNotice";
 import { CoverScreen } from "../CoverScreen";
 import { EpisodeMenu } from "../EpisodeMenu";
 import { EpisodeRow } from "../EpisodeRow";
@@ -26,31 +25,33 @@ const CONTENT_STYLE = { paddingBottom: SPACING.lg };
 
 const ShowPage = ({ feed }) => {
     const router = useRouter();
-    const { refresh } = useServices();
-    const { showMessage } = useToast();
+    const scope = { type: "feed", id: feed.id };
     const openItem = useOpenItem();
     const itemKeys = useShowEpisodeKeys(feed.id);
     const areItemsLoaded = useAppStatus((status) => status.areItemsLoaded);
-    const [runRefresh, isRefreshing] = usePendingAction();
+    const [refreshShow, isRefreshing] = useListRefresh(scope);
     const [visibleSheet, setVisibleSheet] = useState(null);
     const [menuItemKey, setMenuItemKey] = useState(null);
 
     const closeSheet = () => setVisibleSheet(null);
     const openSettings = () => setVisibleSheet("settings");
-    const openScopedRoute = (pathname) => router.navigate({ pathname, params: { scope: "feed", id: feed.id } });
-    const openList = () => openScopedRoute("/items");
+    const openList = () => router.navigate(getScopeHref("/items", scope));
+    const openSearch = () => router.navigate(getScopeHref("/search", scope));
     const editFeed = () => router.navigate({ pathname: "/edit-feed/[id]", params: { id: feed.id } });
-    const refreshShow = () =>
-        runRefresh(async () => {
-            const { newItemCount } = await refresh.refreshFeed(feed.id);
-            showMessage(newItemCount > 0 ? formatQuantity(newItemCount, "new episode") : "No new episodes");
-        });
 
     const headerActions = (
         <>
-            <IconButton icon="search" label="Search this podcast" onPress={() => openScopedRoute("/search")} />
+            <IconButton icon="search" label="Search this podcast" onPress={openSearch} />
             <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => setVisibleSheet("menu")} />
         </>
+    );
+    const errorNotice = feed.lastError && (
+        <FeedErrorNotice
+            message={feed.lastError}
+            isRefreshing={isRefreshing}
+            onRefresh={refreshShow}
+            onEditFeed={editFeed}
+        />
     );
     const emptyState = (
         <EmptyState
@@ -80,7 +81,7 @@ const ShowPage = ({ feed }) => {
                         ListHeaderComponent={
                             <ShowHeader
                                 feed={feed}
-                                onRefresh={refreshShow}
+                                notice={errorNotice}
                                 onOpenSettings={openSettings}
                                 onOpenList={openList}
                             />
@@ -100,7 +101,7 @@ const ShowPage = ({ feed }) => {
                     { label: "Refresh", icon: "refresh", onPress: refreshShow },
                     { label: "Sort, filter and mark played", icon: "filter", onPress: openList },
                     { label: "Podcast settings", icon: "options-outline", onPress: openSettings },
-                    { label: "Edit feed", icon: "create-outline", onPress: editFeed },
+                    { label: "Edit Feed", icon: "create-outline", onPress: editFeed },
                 ]}
                 onClose={closeSheet}
             />
