@@ -97,6 +97,20 @@ test("Refresh fetches every feed except the manual ones", async () => {
     expect(await findButton("Almanac, 2 unread")).toBeOnTheScreen();
 });
 
+test("pulling the list refreshes it", async () => {
+    const { adapters } = await renderWithFeeds([GAZETTE]);
+    await findButton("Gazette, 3 unread");
+    adapters.fetch.setResponse(getFeedUrl("Gazette"), buildFeedResponse("Gazette", 4));
+    const [list] = screen.container.queryAll((element) => element.props.refreshControl !== undefined);
+
+    await act(async () => {
+        list.props.refreshControl.props.onRefresh();
+        await jest.advanceTimersByTimeAsync(100);
+    });
+
+    expect(await findButton("Gazette, 4 unread")).toBeOnTheScreen();
+});
+
 test("Refresh and Add are disabled offline", async () => {
     const { adapters } = await renderWithFeeds([GAZETTE]);
 

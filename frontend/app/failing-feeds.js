@@ -33,6 +33,7 @@ const FailingFeedsScreen = () => {
             ) : (
                 <EmptyState
                     icon="checkmark-circle-outline"
+                    tint="green"
                     title="All feeds are working"
                     message="A feed is listed here when it can't be refreshed."
                     action={{ label: "Done", variant: "secondary", onPress: goBack }}

@@ -1,9 +1,10 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useAdapters, useAppStore, useServices } from "../../hooks/AppContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useAppStatus } from "../../hooks/useAppStatus";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { findFeedByAnyUrl } from "../../services/feeds/feedUrl";
 import { AppText } from "../common/AppText";
 import { Artwork } from "../common/Artwork";
@@ -13,6 +14,8 @@ import { describeSourceError } from "../feeds/sourceFields";
 
 // One width for every state keeps the description from wrapping again.
 const PILL_STYLE = { minWidth: 76 };
+// In a narrower window, or with large text, the description needs the width of the artwork.
+const MIN_WIDTH_WITH_ARTWORK = 350;
 
 export const DirectoryRow = ({ entry, showsKind }) => {
     const router = useRouter();
@@ -21,6 +24,8 @@ export const DirectoryRow = ({ entry, showsKind }) => {
     const feed = useAppStore("feeds", ({ feeds }) => findFeedByAnyUrl(feeds, entry.url));
     const isOffline = useAppStatus((status) => !status.isOnline);
     const [{ isAdding, error }, setAttempt] = useState({});
+    const isLargeText = useIsLargeText();
+    const hasArtwork = useWindowDimensions().width >= MIN_WIDTH_WITH_ARTWORK && !isLargeText;
     const failure = error && !feed ? describeSourceError(error) : null;
     const failureText = failure && `${failure.title}. ${failure.message}`;
     useAnnouncement(failureText);
@@ -62,11 +67,16 @@ export const DirectoryRow = ({ entry, showsKind }) => {
                 title={entry.title}
                 titleWeight="medium"
                 subtitle={showsKind && entry.kind === "podcast" ? `Podcast · ${entry.description}` : entry.description}
-                leading={<Artwork url={feed?.iconUrl} title={entry.title} size={40} />}
+                leading={hasArtwork && <Artwork url={feed?.iconUrl} title={entry.title} size={40} />}
                 trailing={action}
             />
             {failureText && (
-                <AppText role="alert" variant="secondary" color="danger" className="pb-3 pl-[68px] pr-4">
+                <AppText
+                    role="alert"
+                    variant="secondary"
+                    color="danger"
+                    className={`pb-3 pr-4 ${hasArtwork ? "pl-[68px]" : "pl-4"}`}
+                >
                     {failureText}
                 </AppText>
             )}

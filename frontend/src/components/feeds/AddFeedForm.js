@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { useNavigation, useRouter } from "expo-router";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { Keyboard } from "react-native";
@@ -27,7 +27,8 @@ const NO_LOGIN = { username: "", password: "" };
 
 export const AddFeedForm = ({ initialUrl }) => {
     const router = useRouter();
-    const { categories, subscriptions } = useServices();
+    const navigation = useNavigation();
+    const { categories, library, subscriptions } = useServices();
     const { showMessage } = useToast();
     const [runAction, isSubscribing] = usePendingAction();
     const isOffline = useAppStatus((status) => !status.isOnline);
@@ -72,9 +73,10 @@ export const AddFeedForm = ({ initialUrl }) => {
         runAction(async () => {
             const categoryName = form.getValues("categoryName");
             const categoryId = categoryName ? categories.ensureCategory(categoryName) : null;
-            await subscriptions.subscribe(lookup.download, { categoryId });
-            showMessage(`Subscribed to ${lookup.download.parsedFeed.title ?? getHostname(lookup.download.url)}`);
-            router.dismissTo("/");
+            const feedId = await subscriptions.subscribe(lookup.download, { categoryId });
+            showMessage(`Subscribed to ${library.feeds.get(feedId).title}`);
+            // The user may have left while a large feed was being stored.
+            if (navigation.isFocused()) router.dismissTo("/");
         });
 
     const footer = lookup.download ? (
