@@ -1,11 +1,12 @@
 import { isIcon, isImage } from "../html/images";
 import { createNameSet } from "../html/tags";
-import { findElements } from "../html/tree";
+import { findElements, getVisibleText } from "../html/tree";
 import { collectLines } from "./collectLines";
 import { markBoilerplate } from "./markBoilerplate";
 import { Hint } from "./markupRules";
 import { isMeasured } from "./measurePage";
 import { removeBoilerplateLines } from "./removeBoilerplateLines";
+import { APPEAL_PATTERN } from "./wordingRules";
 
 const GENERIC_TAGS = createNameSet("div p span");
 const MIN_DECORATION_COUNT = 4;
@@ -22,14 +23,32 @@ const markDecorations = (article) => {
     for (const image of decorations) image.isRemoved = true;
 };
 
+const isCaptionNode = (node) => node.hint === Hint.CAPTION && node.mediaCount === 0;
+
+/** Marks figures whose caption is a linked request, such as an advert for a subscription. */
+const markAdverts = (article) => {
+    const isAppeal = (node) =>
+        isCaptionNode(node) && node.linkLength > node.textLength / 2 && APPEAL_PATTERN.test(getVisibleText(node));
+    for (const figure of findElements(article, (element) => element.name === "figure")) {
+        if (figure.children.some(isAppeal)) figure.isRemoved = true;
+    }
+};
+
+/** A paragraph that wraps an image and its caption, which cannot be a <figcaption> inside a <p>. */
+const isFigureParagraph = (node) =>
+    node.name === "p" && node.mediaCount > 0 && findElements(node, isCaptionNode).length > 0;
+
 /** Drops the nodes marked as removed, and gives captions and paragraphs the elements that the reader styles. */
 const applyMarks = (node, isInTextBlock) => {
     node.children = node.children.filter((child) => !child.isRemoved);
     for (const child of node.children) {
         if (!isMeasured(child)) continue;
-        const isCaption = !isInTextBlock && child.hint === Hint.CAPTION && child.mediaCount === 0;
+        const isCaption = !isInTextBlock && isCaptionNode(child);
         if (isCaption && GENERIC_TAGS.has(child.name)) child.name = "figcaption";
         else if (child.name === "div" && child.ownProse > 0 && !child.hasBlocks) child.name = "p";
+        if (!isInTextBlock && isFigureParagraph(child)) child.name = "div";
+        // Sites separate a caption from its credit with styles alone.
+        if (isCaption) child.children = child.children.flatMap((part) => (part.name === "span" ? [part, " "] : part));
         applyMarks(child, isInTextBlock || isCaption || child.name === "p");
     }
 };
@@ -38,6 +57,7 @@ const applyMarks = (node, isInTextBlock) => {
 export const cleanArticle = (article, headline, scoreTitle) => {
     markBoilerplate(article);
     markDecorations(article);
+    markAdverts(article);
     const lines = removeBoilerplateLines(collectLines(article), headline, scoreTitle);
     applyMarks(article, false);
     return lines.map((line) => line.text).join(" ");
