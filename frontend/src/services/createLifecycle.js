@@ -2,6 +2,16 @@ import { createStore } from "zustand/vanilla";
 
 import { createAppError } from "../utils/createAppError";
 
+// The system allows a background task a few minutes, and thousands of full articles take longer. What is left after
+// the feeds and this much time continues at the next run.
+const BACKGROUND_EXTRA_TIME_MS = 20_000;
+
+const waitAtMost = (promise, timeoutMs) =>
+    new Promise((resolve) => {
+        const timer = setTimeout(resolve, timeoutMs);
+        promise.then(resolve).finally(() => clearTimeout(timer));
+    });
+
 /**
  * Starts the services and runs their scheduled work. A service takes part through `addParticipant`, with any of:
  * `start` (once, when items have loaded) and `runScheduledWork` (at start, on entering the foreground, on reconnect and
@@ -11,25 +21,23 @@ export const createLifecycle = ({ adapters: { appState }, library, libraryLoader
     const store = createStore(() => ({ phase: "loading", startupError: null, areItemsLoaded: false }));
     const participants = [];
     let startPromise = null;
+    let refreshPromise = Promise.resolve();
     let scheduledWorkPromise = Promise.resolve();
-
-    const refreshFeeds = async () => {
-        await refresh.refreshDueFeeds();
-        await refresh.waitForExtras();
-    };
 
     // Each service shows its own failures, so one that fails must not stop the others.
     const runScheduledWork = () => {
         const tasks = participants.map((participant) => participant.runScheduledWork?.());
-        scheduledWorkPromise = Promise.allSettled([refreshFeeds(), ...tasks]);
-        return scheduledWorkPromise;
+        refreshPromise = refresh.refreshDueFeeds().catch(() => {});
+        scheduledWorkPromise = Promise.allSettled([refreshPromise.then(refresh.waitForExtras), ...tasks]);
     };
 
-    const handleAppState = async (state) => {
-        if (state !== "active") return;
+    const resumeWork = async () => {
         await connectivity.updateState();
-        await runScheduledWork();
+        runScheduledWork();
     };
+
+    // `library.statusStore` reports a failed write.
+    const handleAppState = (state) => (state === "active" ? resumeWork() : library.flush().catch(() => {}));
 
     const startServices = async () => {
         try {
@@ -57,7 +65,10 @@ export const createLifecycle = ({ adapters: { appState }, library, libraryLoader
         const wasStarted = startPromise !== null;
         await start();
         if (store.getState().phase === "failed") throw store.getState().startupError;
-        await (wasStarted ? handleAppState("active") : scheduledWorkPromise);
+        if (wasStarted) await resumeWork();
+        await refreshPromise;
+        await waitAtMost(scheduledWorkPromise, BACKGROUND_EXTRA_TIME_MS);
+        await library.flush();
     };
 
     return {

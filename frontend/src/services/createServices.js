@@ -1,12 +1,18 @@
 import { createFullText } from "./content/createFullText";
+import { createPrefetcher } from "./content/createPrefetcher";
 import { createLifecycle } from "./createLifecycle";
 import { createCredentials } from "./feeds/createCredentials";
+import { createDroppedIds } from "./feeds/createDroppedIds";
+import { createFeedBuilder } from "./feeds/createFeedBuilder";
 import { createFeedIcons } from "./feeds/createFeedIcons";
+import { createFeedImporter } from "./feeds/createFeedImporter";
 import { createFeedLoader } from "./feeds/createFeedLoader";
 import { createFeedRemover } from "./feeds/createFeedRemover";
+import { createFeedUrlIndex } from "./feeds/createFeedUrlIndex";
 import { createFeedWriter } from "./feeds/createFeedWriter";
 import { createItemMerger } from "./feeds/createItemMerger";
 import { createKeepLimit } from "./feeds/createKeepLimit";
+import { createMergePlanner } from "./feeds/createMergePlanner";
 import { createRefresh } from "./feeds/createRefresh";
 import { createSubscriptions } from "./feeds/createSubscriptions";
 import { createCategories } from "./library/createCategories";
@@ -45,15 +51,21 @@ export const createServices = (adapters) => {
     services.itemLists = createItemLists(services);
     services.itemStates = createItemStates(services);
     services.fullText = createFullText(services);
+    services.prefetcher = createPrefetcher(services);
 
     services.credentials = createCredentials(services);
+    services.feedUrlIndex = createFeedUrlIndex(services);
+    services.droppedIds = createDroppedIds(services);
     services.keepLimit = createKeepLimit(services);
+    services.mergePlanner = createMergePlanner(services);
     services.itemMerger = createItemMerger(services);
     services.feedLoader = createFeedLoader(services);
     services.feedWriter = createFeedWriter(services);
     services.feedRemover = createFeedRemover(services);
     services.feedIcons = createFeedIcons(services);
     services.refresh = createRefresh(services);
+    services.feedBuilder = createFeedBuilder(services);
+    services.feedImporter = createFeedImporter(services);
     services.subscriptions = createSubscriptions(services);
     services.opmlTransfer = createOpmlTransfer(services);
 

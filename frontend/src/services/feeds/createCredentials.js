@@ -1,3 +1,5 @@
+import { guardWrite } from "../storage/guardWrite";
+
 const getSecretKey = (feedId) => `feed-credentials.${feedId}`;
 
 /** Binds `login` to the origin of `url`, the only one that it is ever sent to. */
@@ -8,8 +10,11 @@ export const createCredentials = ({ adapters: { secretStorage } }) => ({
     getCredentials: async (feed) =>
         feed?.hasCredentials ? JSON.parse(await secretStorage.getSecret(getSecretKey(feed.id))) : null,
     /** Stores `credentials`, or deletes the stored ones when it is null. */
-    setCredentials: (feedId, credentials) =>
-        credentials
-            ? secretStorage.setSecret(getSecretKey(feedId), JSON.stringify(credentials))
-            : secretStorage.deleteSecret(getSecretKey(feedId)),
+    setCredentials: (feedId, credentials) => {
+        const key = getSecretKey(feedId);
+        return guardWrite(
+            key,
+            credentials ? secretStorage.setSecret(key, JSON.stringify(credentials)) : secretStorage.deleteSecret(key),
+        );
+    },
 });

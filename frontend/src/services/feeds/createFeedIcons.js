@@ -4,6 +4,7 @@ import { discoverFeeds } from "./discoverFeeds";
 
 /** Finds icons for feeds that declare none, on each feed's own site. */
 export const createFeedIcons = ({ library, httpClient, connectivity }) => {
+    const { feeds } = library;
     const attemptedFeedIds = new Set();
 
     const findIconUrl = async (feed) => {
@@ -15,13 +16,15 @@ export const createFeedIcons = ({ library, httpClient, connectivity }) => {
         return cleanImageUrl(declaredUrl ?? "/favicon.ico", siteUrl);
     };
 
+    const needsIcon = (feed) => feed?.isSubscribed && !feed.iconUrl && feed.lastFetchedAt !== null;
+
     const fetchMissingIcons = async () => {
-        for (const feed of library.getSubscribedFeeds()) {
-            if (feed.iconUrl || feed.lastFetchedAt === null || attemptedFeedIds.has(feed.id)) continue;
-            attemptedFeedIds.add(feed.id);
-            const iconUrl = await findIconUrl(feed);
-            if (!connectivity.isOnline()) return void attemptedFeedIds.delete(feed.id);
-            library.feeds.update(feed.id, { iconUrl });
+        for (const { id } of feeds.getAll()) {
+            if (!needsIcon(feeds.get(id)) || attemptedFeedIds.has(id)) continue;
+            attemptedFeedIds.add(id);
+            const iconUrl = await findIconUrl(feeds.get(id));
+            if (!connectivity.isOnline()) return void attemptedFeedIds.delete(id);
+            if (needsIcon(feeds.get(id))) feeds.update(id, { iconUrl });
             await library.flush();
         }
     };

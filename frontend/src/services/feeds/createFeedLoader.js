@@ -17,8 +17,17 @@ const parseDownload = async (response, credentials) => ({
  * `{ url, etag, lastModified, credentials, parsedFeed }`, with a null `parsedFeed` after a 304.
  */
 export const createFeedLoader = ({ httpClient }) => {
-    const fetchDocument = (url, credentials, headers) =>
-        httpClient.fetchResource({ url, credentials, headers, maxBytes: MAX_FEED_BYTES });
+    const fetchDocument = async (url, credentials, { etag, lastModified } = {}) => {
+        const headers = {
+            ...(etag && { "If-None-Match": etag }),
+            ...(lastModified && { "If-Modified-Since": lastModified }),
+        };
+        const response = await httpClient.fetchResource({ url, credentials, headers, maxBytes: MAX_FEED_BYTES });
+        if (response.isNotModified && !etag && !lastModified) {
+            throw createAppError("not-a-feed", "Status 304 to an unconditional request");
+        }
+        return response;
+    };
 
     /** Returns the download at the feed's announced new URL if that parses as a feed, and `download` otherwise. */
     const followNewFeedUrl = async (download) => {
@@ -31,13 +40,9 @@ export const createFeedLoader = ({ httpClient }) => {
         }
     };
 
-    const downloadFeed = async ({ url, etag, lastModified }, credentials) => {
-        const headers = {
-            ...(etag && { "If-None-Match": etag }),
-            ...(lastModified && { "If-Modified-Since": lastModified }),
-        };
-        return followNewFeedUrl(await parseDownload(await fetchDocument(url, credentials, headers), credentials));
-    };
+    /** Downloads `feed`, which needs only a `url`. The request is conditional if `feed` has validators. */
+    const downloadFeed = async (feed, credentials) =>
+        followNewFeedUrl(await parseDownload(await fetchDocument(feed.url, credentials, feed), credentials));
 
     /** An address without a scheme is tried over https, then over http unless that would expose a password. */
     const fetchAddress = async ({ url, isSchemeAssumed }, credentials) => {
@@ -57,7 +62,6 @@ export const createFeedLoader = ({ httpClient }) => {
         const address = parseFeedAddress(text);
         const credentials = bindLogin(login ?? address.login, address.url);
         const response = await fetchAddress(address, credentials);
-        if (response.isNotModified) throw createAppError("not-a-feed", "Status 304 to an unconditional request");
         try {
             return { download: await followNewFeedUrl(await parseDownload(response, credentials)) };
         } catch (error) {

@@ -3,26 +3,27 @@ export const createFeedRemover = ({ library, credentials, textIndex }) => {
     const { droppedIds, feeds, items, queue } = library;
 
     /** Deletes what an unsubscribed feed no longer needs. It is idempotent, so start-up can complete a deletion. */
-    const purgeFeed = (feedId, origin) =>
+    const purgeFeed = (feedId) =>
         library.withFeedLock(feedId, async () => {
             const feed = feeds.get(feedId);
             if (feed?.isSubscribed) return;
-            for (const item of items.getPartition(feedId)) {
-                // Sync identifies a queue entry by its item, so the entry is removed first.
-                if (!item.saved || origin) queue.remove(item.key, origin);
-                if (!item.saved) items.remove(item.key);
+            for (const item of items.getPartition(feedId).filter(({ saved }) => !saved)) {
+                queue.remove(item.key);
+                items.remove(item.key);
             }
             droppedIds.remove(feedId);
             if (feed?.hasCredentials) await credentials.setCredentials(feedId, null);
             feeds.update(feedId, { hasCredentials: false });
+            await textIndex.deleteFeedTexts(feedId);
             await library.flush();
-            if (items.getPartition(feedId).length === 0) await textIndex.deleteFeedTexts(feedId);
         });
 
     const deleteFeed = async (feedId, origin = "user") => {
         await library.waitForItems();
+        // Sync identifies a queue entry by its item, so the entries are removed before the items.
+        for (const { key } of items.getPartition(feedId)) queue.remove(key, origin);
         feeds.update(feedId, { isSubscribed: false }, origin);
-        await purgeFeed(feedId, origin);
+        await purgeFeed(feedId);
     };
 
     /** Completes interrupted deletions, and drops the items of deleted feeds that have been unsaved since. */
@@ -33,5 +34,5 @@ export const createFeedRemover = ({ library, credentials, textIndex }) => {
         }
     };
 
-    return { deleteFeed, purgeDeletedFeeds };
+    return { deleteFeed, purgeFeed, purgeDeletedFeeds };
 };

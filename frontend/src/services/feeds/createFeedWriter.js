@@ -1,9 +1,12 @@
 import { getErrorMessage } from "../../utils/getErrorMessage";
+import { truncateText } from "../../utils/truncateText";
 import { cleanImageUrl, cleanLinkUrl } from "../content/cleanUrl";
-import { findFeedByUrl, getHostname } from "./feedUrl";
+import { MAX_FEED_TITLE_LENGTH } from "../library/fieldRules";
+import { getKeepLimit } from "../library/records";
+import { getHostname } from "./feedUrl";
 import { getBackoffUntil } from "./schedule";
 
-const MAX_TITLE_LENGTH = 200;
+const MAX_AUTHOR_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 1000;
 
 const NO_FAILURE = { lastError: null, lastErrorCode: null, failureCount: 0, backoffUntil: null, retryAfter: null };
@@ -11,50 +14,58 @@ const NO_FAILURE = { lastError: null, lastErrorCode: null, failureCount: 0, back
 const getChannelFields = (feed, { kind, title, description, author, siteUrl, iconUrl, items }) => ({
     kind: feed.isKindOverridden || items.length === 0 ? feed.kind : kind,
     // The host name stands in for the title of a feed that was imported without one.
-    title: title && feed.title === getHostname(feed.url) ? title.slice(0, MAX_TITLE_LENGTH) : feed.title,
-    description: description?.slice(0, MAX_DESCRIPTION_LENGTH) ?? null,
-    author: author?.slice(0, MAX_TITLE_LENGTH) ?? null,
+    title: title && feed.title === getHostname(feed.url) ? truncateText(title, MAX_FEED_TITLE_LENGTH) : feed.title,
+    description: truncateText(description, MAX_DESCRIPTION_LENGTH),
+    author: truncateText(author, MAX_AUTHOR_LENGTH),
     siteUrl: siteUrl ? cleanLinkUrl(siteUrl) : null,
     iconUrl: (iconUrl && cleanImageUrl(iconUrl)) ?? feed.iconUrl,
 });
 
 /** Stores the outcome of fetching a feed. */
-export const createFeedWriter = ({ adapters: { clock }, library, itemMerger, keepLimit }) => {
+export const createFeedWriter = ({ adapters: { clock }, library, itemMerger, keepLimit, feedUrlIndex }) => {
     const { feeds } = library;
 
+    const mergeDownload = async (feed, { etag, lastModified, parsedFeed }) => {
+        const newItemKeys = await itemMerger.mergeItems(feed, parsedFeed.items);
+        // Items are stored before the validators: the other order could leave a 304 hiding unstored items.
+        await library.flush();
+        const currentFeed = feeds.get(feed.id);
+        feeds.update(feed.id, getChannelFields(currentFeed, parsedFeed));
+        const isRefetchNeeded = getKeepLimit(currentFeed) > getKeepLimit(feed) || currentFeed.url !== feed.url;
+        if (!isRefetchNeeded) feeds.update(feed.id, { etag, lastModified, isBackfillPending: false });
+        return newItemKeys;
+    };
+
     /**
-     * Stores `download`, which was requested for the record `requestedFeed`, and returns the keys of the new items.
-     * A download for a feed that has since been deleted or given another URL is discarded.
+     * Stores the items of `download`, updates the feed in memory and returns the keys of the new items.
+     * Call it inside `library.withFeedLock`, then flush.
      */
-    const storeDownload = (requestedFeed, { url, etag, lastModified, parsedFeed }) =>
-        library.withFeedLock(requestedFeed.id, async () => {
-            const { id } = requestedFeed;
-            const mergedFeed = feeds.get(id);
-            if (!mergedFeed?.isSubscribed || mergedFeed.url !== requestedFeed.url) return [];
-            let newItemKeys = [];
-            if (parsedFeed) newItemKeys = await itemMerger.mergeItems(mergedFeed, parsedFeed.items);
-            else keepLimit.applyKeepLimit(id);
-            // Items are stored before the validators: the other order could leave a 304 hiding unstored items.
-            await library.flush();
+    const applyDownload = async (feedId, download) => {
+        const feed = feeds.get(feedId);
+        let newItemKeys = [];
+        if (download.parsedFeed) newItemKeys = await mergeDownload(feed, download);
+        else keepLimit.applyKeepLimit(feedId);
+        const canMove =
+            feeds.get(feedId).url === feed.url && (feedUrlIndex.findSubscribedFeed(download.url) ?? feed).id === feedId;
+        feeds.update(feedId, { ...(canMove && { url: download.url }), lastFetchedAt: clock.getTime(), ...NO_FAILURE });
+        return newItemKeys;
+    };
 
-            if (parsedFeed) {
-                feeds.update(id, getChannelFields(feeds.get(id), parsedFeed));
-                const isLimitRaisedMeanwhile = feeds.get(id).isBackfillPending && !mergedFeed.isBackfillPending;
-                if (!isLimitRaisedMeanwhile) feeds.update(id, { etag, lastModified, isBackfillPending: false });
-            }
-            if (url !== mergedFeed.url) {
-                const otherFeeds = feeds.getAll().filter((feed) => feed.id !== id);
-                if (!findFeedByUrl(otherFeeds, url)) feeds.update(id, { url });
-            }
-            feeds.update(id, { lastFetchedAt: clock.getTime(), ...NO_FAILURE });
-            await library.flush();
-            return newItemKeys;
-        });
+    /** True when the feed has been deleted or given another URL since `requestedFeed` was read. */
+    const isOutdated = ({ id, url }) => !feeds.get(id)?.isSubscribed || feeds.get(id).url !== url;
 
-    /** Records `error` on the feed in memory. */
-    const recordFailure = (feedId, error) => {
-        const failureCount = feeds.get(feedId)?.failureCount + 1;
-        feeds.update(feedId, {
+    /** Like `applyDownload` for the record `requestedFeed`, but takes the lock and discards an outdated download. */
+    const storeDownload = (requestedFeed, download) =>
+        library.withFeedLock(requestedFeed.id, () =>
+            isOutdated(requestedFeed) ? [] : applyDownload(requestedFeed.id, download),
+        );
+
+    /** Records `error` on the feed in memory, unless the feed has been changed or fetched since `requestedFeed`. */
+    const recordFailure = (requestedFeed, error) => {
+        const feed = feeds.get(requestedFeed.id);
+        if (isOutdated(requestedFeed) || feed.lastFetchedAt !== requestedFeed.lastFetchedAt) return;
+        const failureCount = feed.failureCount + 1;
+        feeds.update(feed.id, {
             lastError: getErrorMessage(error),
             lastErrorCode: error.code ?? null,
             failureCount,
@@ -63,5 +74,5 @@ export const createFeedWriter = ({ adapters: { clock }, library, itemMerger, kee
         });
     };
 
-    return { storeDownload, recordFailure };
+    return { applyDownload, storeDownload, recordFailure };
 };

@@ -1,101 +1,91 @@
 import { createYielder } from "../../utils/createYielder";
 import { getFingerprint } from "../../utils/getFingerprint";
-import { cleanImageUrl, cleanLinkUrl } from "../content/cleanUrl";
+import { truncateText } from "../../utils/truncateText";
+import { cleanImageUrl } from "../content/cleanUrl";
 import { summarizeHtml } from "../content/summarizeHtml";
 import { createItemRecord } from "../library/records";
 import { normalizeText } from "../search/matchText";
 import { serializeArticle } from "../storage/createArticleFiles";
-import { createStoredItemFinder } from "./matchStoredItems";
+import { listStorableItems } from "./listStorableItems";
 
 const MAX_SUMMARY_LENGTH = 160;
-const MAX_TITLE_LENGTH = 500;
-const MAX_AUTHOR_LENGTH = 200;
+const EDITS_PER_STEP = 50;
+// A flush serializes its chunks in one task, so a large merge flushes at this interval.
+const EDITS_PER_FLUSH = 500;
 
-/** Shortens `text` to `maxLength` code units without splitting a surrogate pair. */
-const truncateText = (text, maxLength) =>
-    text?.length > maxLength ? `${text.slice(0, maxLength - 1).replace(/[\s\ud800-\udbff]$/, "")}…` : text;
-
-/** An item without a date, or with a future one, gets `firstSeenAt`. */
-const getPublishedAt = (parsedItem, firstSeenAt) =>
-    parsedItem.publishedAt ? Math.min(new Date(parsedItem.publishedAt).getTime(), firstSeenAt) : firstSeenAt;
-
-/** Keeps the first item of each id, with its audio as the only enclosure and the publisher's own link. */
-const selectStorableItems = (parsedItems) => {
-    const itemsById = new Map();
-    for (const item of parsedItems) {
-        if (itemsById.has(item.id)) continue;
-        itemsById.set(item.id, { ...item, link: item.originalLink ?? item.link, enclosureUrl: item.audioUrl });
-    }
-    return [...itemsById.values()];
+/** The file name changes with the content, and `metadata` makes it change with any other edit of the item. */
+const serializeExcerpt = (key, listedItem) => {
+    const { excerptHtml, baseUrl, chapters, chaptersUrl, title, link, author, imageUrl } = listedItem;
+    const fields = [title, link, author, imageUrl, listedItem.enclosureUrl, listedItem.durationSec];
+    const metadata = getFingerprint(JSON.stringify(fields));
+    return serializeArticle(key, { html: excerptHtml, baseUrl, chapters, chaptersUrl, metadata });
 };
 
-const getContentFields = (parsedItem) => {
-    const { text, imageUrl } = summarizeHtml(parsedItem.excerptHtml ?? "", parsedItem.baseUrl);
-    const fields = {
-        title: truncateText(parsedItem.title ?? "", MAX_TITLE_LENGTH),
-        link: parsedItem.link ? cleanLinkUrl(parsedItem.link) : null,
-        author: truncateText(parsedItem.author, MAX_AUTHOR_LENGTH),
-        summary: truncateText(text, MAX_SUMMARY_LENGTH),
-        imageUrl: (parsedItem.imageUrl && cleanImageUrl(parsedItem.imageUrl, parsedItem.baseUrl)) ?? imageUrl,
-        textLength: text.length,
-        enclosureUrl: parsedItem.enclosureUrl,
-        durationSec: parsedItem.durationSec,
-    };
-    return { fields, bodyText: normalizeText(text) };
+/** The duration that the player has measured overrides the feed's. */
+const getDurationSec = (listedItem, storedItem) => {
+    if (storedItem?.enclosureUrl !== listedItem.enclosureUrl) return listedItem.durationSec;
+    const wasPlayed = storedItem.playPositionSec > 0 || Boolean(storedItem.lastPlayedAt);
+    return wasPlayed
+        ? (storedItem.durationSec ?? listedItem.durationSec)
+        : (listedItem.durationSec ?? storedItem.durationSec);
+};
+
+/** Returns the changes to the full text of the edited `storedItem`, given its next `fields`. */
+const getFullTextChanges = (storedItem, fields, isFeedTextLonger) => {
+    const notFetched = { fullTextState: "none", fullTextFailureCount: 0 };
+    if (isFeedTextLonger) return { ...notFetched, fullFile: null };
+    const isOutdated = ["link", "summary", "textLength"].some((name) => storedItem[name] !== fields[name]);
+    // The earlier text stays readable until it is replaced. A saved article keeps the text that the user saved.
+    return isOutdated && !(storedItem.saved && storedItem.fullFile) ? notFetched : {};
 };
 
 /** Merges a parsed feed into the stored items of a feed. */
-export const createItemMerger = ({ adapters: { clock }, library, keepLimit, filters, textIndex, duplicateIndex }) => {
+export const createItemMerger = (dependencies) => {
+    const { library, mergePlanner, keepLimit, droppedIds, filters, textIndex, duplicateIndex } = dependencies;
     const { articleFiles, items } = library;
 
-    /** Returns the entries to store, each `{ parsedItem, storedItem?, publishedAt?, read? }`, and the dropped ids. */
-    const planMerge = async (feed, parsedItems, yieldIfDue) => {
-        const findStoredItem = createStoredItemFinder(items.getPartition(feed.id), parsedItems);
-        const previous = keepLimit.getDroppedIds(feed.id);
-        const dropped = { deleted: new Set(), skipped: new Set() };
-        const now = clock.getTime();
-        const storedEntries = [];
-        const newEntries = [];
-        for (const [index, parsedItem] of parsedItems.entries()) {
-            if (index % 100 === 0) await yieldIfDue();
-            const storedItem = findStoredItem(parsedItem);
-            if (storedItem) {
-                storedEntries.push({ parsedItem, storedItem });
-                continue;
-            }
-            const fingerprint = getFingerprint(parsedItem.id);
-            const wasDeleted = previous.deleted.has(fingerprint);
-            const wasDropped = wasDeleted || previous.skipped.has(fingerprint);
-            const dropEntry = () => dropped[wasDeleted ? "deleted" : "skipped"].add(fingerprint);
-            if (wasDropped && !feed.isBackfillPending) {
-                dropEntry();
-                continue;
-            }
-            // Subtracting `index` keeps items without dates in document order.
-            const firstSeenAt =
-                (wasDropped && !parsedItem.publishedAt ? feed.subscribedAt - parsedItems.length : now) - index;
-            newEntries.push({
-                parsedItem,
-                publishedAt: getPublishedAt(parsedItem, firstSeenAt),
-                read: wasDeleted,
-                dropEntry,
-            });
-        }
-        const excessEntries = new Set(keepLimit.getExcessEntries(feed.id, newEntries));
-        for (const entry of excessEntries) entry.dropEntry?.();
-        return { entries: [...storedEntries, ...newEntries.filter((entry) => !excessEntries.has(entry))], dropped };
+    /** Writes the entry's article file if the item is new or edited, and returns the changes to its record. */
+    const writeContent = async (key, { listedItem, storedItem }, getFilterIds) => {
+        const { id, title, link, author, enclosureUrl, baseUrl } = listedItem;
+        const article = serializeExcerpt(key, listedItem);
+        if (storedItem?.excerptFile === article.fileName) return { changes: { id } };
+        await articleFiles.writeArticle(article);
+
+        const { text, imageUrl } = summarizeHtml(listedItem.excerptHtml, baseUrl);
+        const feedText = normalizeText(text);
+        const fullText = storedItem?.fullFile ? await textIndex.readArticleText(storedItem.fullFile) : undefined;
+        const isFeedTextLonger = fullText !== undefined && feedText.length >= fullText.length;
+        const changes = {
+            ...{ id, title, link, author, enclosureUrl },
+            summary: truncateText(text, MAX_SUMMARY_LENGTH),
+            imageUrl:
+                cleanImageUrl(listedItem.imageUrl, baseUrl) ?? imageUrl ?? (fullText ? storedItem.imageUrl : null),
+            textLength: text.length,
+            durationSec: getDurationSec(listedItem, storedItem),
+            excerptFile: article.fileName,
+            filterIds: getFilterIds(title, fullText && !isFeedTextLonger ? `${feedText}\n${fullText}` : feedText),
+        };
+        if (storedItem) Object.assign(changes, getFullTextChanges(storedItem, changes, isFeedTextLonger));
+        return { changes, feedText };
     };
 
-    /** Writes the entry's article file and returns its changed fields, or null when the item is unchanged. */
-    const writeEntryContent = async (key, { parsedItem, storedItem }) => {
-        const { excerptHtml, baseUrl, chapters, chaptersUrl, title, link, enclosureUrl, imageUrl, author } = parsedItem;
-        // The file name changes with the content, so `metadata` makes it change for any edit of the item.
-        const metadata = getFingerprint(JSON.stringify([title, link, enclosureUrl, imageUrl, author]));
-        const article = serializeArticle(key, { html: excerptHtml ?? "", baseUrl, chapters, chaptersUrl, metadata });
-        if (storedItem?.excerptFile === article.fileName) return null;
-        await articleFiles.writeArticle(article);
-        const { fields, bodyText } = getContentFields(parsedItem);
-        return { fields: { ...fields, excerptFile: article.fileName }, bodyText };
+    /** Returns one edit per entry. After a failure it deletes the files that it wrote, so a full disk gets no fuller. */
+    const prepareEdits = async (entries, yieldIfDue) => {
+        const getFilterIds = filters.createItemMatcher();
+        const edits = [];
+        try {
+            for (const entry of entries) {
+                const key = entry.storedItem?.key ?? library.createItemKey();
+                edits.push({ ...entry, key, ...(await writeContent(key, entry, getFilterIds)) });
+                await yieldIfDue();
+            }
+            return edits;
+        } catch (error) {
+            for (const { changes } of edits) {
+                if (changes.excerptFile) await articleFiles.deleteIfUnreferenced(changes.excerptFile);
+            }
+            throw error;
+        }
     };
 
     const insertItem = (fields) => {
@@ -110,30 +100,21 @@ export const createItemMerger = ({ adapters: { clock }, library, keepLimit, filt
      */
     const mergeItems = async (feed, parsedItems) => {
         const yieldIfDue = createYielder();
-        const getFilterIds = filters.createItemMatcher();
-        const { entries, dropped } = await planMerge(feed, selectStorableItems(parsedItems), yieldIfDue);
-        const newTexts = {};
-        const edits = [];
-        for (const entry of entries) {
-            const key = entry.storedItem?.key ?? library.createItemKey();
-            const content = await writeEntryContent(key, entry);
-            const changes = { id: entry.parsedItem.id, ...content?.fields };
-            if (content) {
-                newTexts[changes.excerptFile] = content.bodyText;
-                changes.filterIds = getFilterIds(changes.title, content.bodyText);
-            }
-            edits.push({ ...entry, key, changes });
-            await yieldIfDue();
-        }
+        const listedItems = await listStorableItems(parsedItems, yieldIfDue);
+        const { entries, dropped } = await mergePlanner.planMerge(feed, listedItems, yieldIfDue);
+        const edits = await prepareEdits(entries, yieldIfDue);
 
-        for (const [index, { key, changes, storedItem, publishedAt, read }] of edits.entries()) {
+        for (const [index, { key, changes, feedText, storedItem, publishedAt, read }] of edits.entries()) {
             if (storedItem) items.update(key, changes);
             else insertItem({ key, feedId: feed.id, publishedAt, read, ...changes });
-            if (index % 100 === 99) await yieldIfDue();
+            if (feedText !== undefined) textIndex.addText(feed.id, changes.excerptFile, feedText);
+            if ((index + 1) % EDITS_PER_FLUSH === 0) await library.flush();
+            if ((index + 1) % EDITS_PER_STEP === 0) await yieldIfDue();
         }
-        keepLimit.setDroppedIds(feed.id, dropped);
+        // A document without items is usually a passing fault of the site, and must not erase the dropped ids.
+        if (listedItems.length > 0) droppedIds.setEntries(feed.id, dropped);
         keepLimit.applyKeepLimit(feed.id);
-        if (Object.keys(newTexts).length > 0) await textIndex.loadFeedTexts(feed.id, newTexts);
+        if (edits.some((edit) => edit.feedText !== undefined)) await textIndex.loadFeedTexts(feed.id);
         return edits.filter((edit) => !edit.storedItem).map((edit) => edit.key);
     };
 

@@ -10,7 +10,8 @@ const MAX_CONCURRENT_FEED_COUNT = 6;
 const MAX_CONCURRENT_FEED_COUNT_PER_HOST = 2;
 
 export const createRefresh = (dependencies) => {
-    const { adapters, library, connectivity, credentials, feedLoader, feedWriter, feedIcons, fullText } = dependencies;
+    const { adapters, library, connectivity, credentials, feedLoader, feedWriter, feedIcons, prefetcher } =
+        dependencies;
     const { clock, notifier } = adapters;
     const progressStore = createStore(() => ({ completedCount: 0, totalCount: 0 }));
     const limitOverall = pLimit(MAX_CONCURRENT_FEED_COUNT);
@@ -31,7 +32,7 @@ export const createRefresh = (dependencies) => {
             }
             return { newItemCount: newItems.length, error: null };
         } catch (error) {
-            if (error.code !== "offline") feedWriter.recordFailure(feedId, error);
+            if (error.code !== "offline") feedWriter.recordFailure(feed, error);
             return { newItemCount: 0, error };
         }
     };
@@ -63,7 +64,7 @@ export const createRefresh = (dependencies) => {
         extrasPromise = Promise.allSettled([
             extrasPromise,
             feedIcons.fetchMissingIcons(),
-            fullText.prefetchArticles(),
+            prefetcher.prefetchArticles(),
         ]).then(() => {});
     };
 

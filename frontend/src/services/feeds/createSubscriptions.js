@@ -1,127 +1,79 @@
-import { createAppError } from "../../utils/createAppError";
-import { createYielder } from "../../utils/createYielder";
-import { parseField } from "../library/fieldRules";
-import { createFeedRecord, getKeepLimit } from "../library/records";
-import { bindLogin } from "./createCredentials";
-import { findFeedByAnyUrl, findFeedByUrl, getHostname, normalizeFeedUrl, parseFeedAddress } from "./feedUrl";
+import pLimit from "p-limit";
 
-const NO_VALIDATORS = { etag: null, lastModified: null };
+import { createAppError } from "../../utils/createAppError";
+import { parseField } from "../library/fieldRules";
+import { getKeepLimit, NO_VALIDATORS } from "../library/records";
+import { canSendCredentials } from "../network/createHttpClient";
+import { bindLogin } from "./createCredentials";
+import { parseFeedAddress } from "./feedUrl";
 
 /** Adds and edits feeds. */
 export const createSubscriptions = (dependencies) => {
-    const { adapters, library, settings, categories, credentials, feedLoader, feedWriter, feedRemover, refresh } =
-        dependencies;
-    const { feeds } = library;
+    const { library, categories, credentials, refresh } = dependencies;
+    const { feedBuilder, feedImporter, feedLoader, feedRemover, feedUrlIndex, feedWriter } = dependencies;
+    const { feeds, items } = library;
+    const runExclusively = pLimit(1);
 
     const assertNotSubscribed = (url, exceptFeedId) => {
-        const feed = findFeedByUrl(library.getSubscribedFeeds(), url);
+        const feed = feedUrlIndex.findSubscribedFeed(url);
         if (!feed || feed.id === exceptFeedId) return;
         const details = { feedId: feed.id, feedTitle: feed.title };
         throw createAppError("already-subscribed", `Feed ${feed.id} has this URL`, details);
     };
 
-    /** The normalized URL, with a "#" appended for each other feed that was first subscribed at the same one. */
-    const createSyncKey = (url) => {
-        let syncKey = normalizeFeedUrl(url);
-        const usesSyncKey = (feed) => feed.syncKey === syncKey || feed.syncAliases?.includes(syncKey);
-        while (feeds.getAll().some(usesSyncKey)) syncKey += "#";
-        return syncKey;
-    };
-
-    /** Adds a feed in memory. It reuses the record of a deleted feed at `url`, which reattaches its saved items. */
-    const putFeed = async ({ url, title, feedCredentials, ...fields }) => {
-        const deletedFeed = findFeedByAnyUrl(
-            feeds.getAll().filter((feed) => !feed.isSubscribed),
-            url,
-        );
-        const id = deletedFeed?.id ?? adapters.random.createUuid();
-        if (feedCredentials) await credentials.setCredentials(id, feedCredentials);
-        assertNotSubscribed(url);
-        const feed = createFeedRecord({
-            id,
-            url,
-            syncKey: deletedFeed?.syncKey ?? createSyncKey(url),
-            title: title?.trim().slice(0, 200) || getHostname(url),
-            subscribedAt: adapters.clock.getTime(),
-            refreshMinutes: settings.getSetting("defaultRefreshMinutes"),
-            hasCredentials: Boolean(feedCredentials),
-            ...fields,
-        });
-        feeds.put(feed, "user");
-        return feed;
-    };
-
     /** Like `feedLoader.resolveAddress`, but throws "already-subscribed" for a feed that the user has. */
     const previewFeed = async (text, login) => {
+        await library.waitForItems();
         assertNotSubscribed(parseFeedAddress(text).url);
         const result = await feedLoader.resolveAddress(text, login);
         if (result.download) assertNotSubscribed(result.download.url);
         return result;
     };
 
-    /** Subscribes to the `download` of `previewFeed`, and returns the feed's id. A failure leaves no feed. */
-    const subscribe = async (download, { title, categoryId = null, requestedUrl = download.url } = {}) => {
-        await library.waitForItems();
-        const { parsedFeed } = download;
-        assertNotSubscribed(download.url);
-        const feed = await putFeed({
-            url: requestedUrl,
-            title: title ?? parsedFeed.title,
-            kind: parsedFeed.kind,
-            categoryId,
-            feedCredentials: download.credentials,
-        });
+    /**
+     * The feed counts as deleted until its items are stored. So a failure or an interruption leaves no subscription,
+     * and gives sync no deletion to carry to a device that has this feed.
+     */
+    const addFeed = async (feed, download) => {
+        const previousFeed = feeds.get(feed.id);
         try {
-            await feedWriter.storeDownload(feed, download);
+            await library.withFeedLock(feed.id, async () => {
+                feeds.put({ ...feed, isSubscribed: false });
+                if (download.credentials) await credentials.setCredentials(feed.id, download.credentials);
+                await feedWriter.applyDownload(feed.id, download);
+                feeds.update(feed.id, { isSubscribed: true }, "user");
+            });
         } catch (error) {
             // The removal takes effect in memory even if it cannot be written either.
-            await feedRemover.deleteFeed(feed.id).catch(() => {});
+            await feedRemover.purgeFeed(feed.id).catch(() => {});
+            if (previousFeed) feeds.put(previousFeed);
+            else if (items.getPartition(feed.id).length === 0) feeds.remove(feed.id);
             throw error;
         }
-        refresh.fetchExtras();
-        return feed.id;
+        // The subscription is in effect. `library.statusStore` reports a failure of this write, which is retried.
+        await library.flush().catch(() => {});
     };
+
+    /** Subscribes to the `download` of `previewFeed`, and returns the feed's id. A failure leaves no feed. */
+    const subscribe = (download, { title, categoryId = null, requestedUrl = download.url } = {}) =>
+        runExclusively(async () => {
+            await library.waitForItems();
+            [download.url, requestedUrl].forEach((url) => assertNotSubscribed(url));
+            const feed = feedBuilder.buildFeed({
+                url: requestedUrl,
+                title: title ?? download.parsedFeed.title,
+                kind: download.parsedFeed.kind,
+                categoryId,
+                hasCredentials: Boolean(download.credentials),
+            });
+            await addFeed(feed, download);
+            refresh.fetchExtras();
+            return feed.id;
+        });
 
     /** Subscribes to a directory entry in one step. */
     const subscribeToUrl = async ({ url, title }) =>
         subscribe(await feedLoader.downloadFeed({ url }, null), { title, requestedUrl: url });
-
-    /**
-     * Adds `entries`, each `{ url, title, category }`, and fetches them; unreachable feeds are kept.
-     * Resolves to `{ addedCount, duplicateCount, invalidCount, failedCount }`. Progress is in `refresh.progressStore`.
-     */
-    const importFeeds = async (entries) => {
-        await library.waitForItems();
-        const yieldIfDue = createYielder();
-        const knownUrls = new Set(
-            library.getSubscribedFeeds().flatMap((feed) => [normalizeFeedUrl(feed.url), feed.syncKey]),
-        );
-        const addedFeeds = [];
-        const counts = { duplicateCount: 0, invalidCount: 0 };
-        for (const { url: address, title, category } of entries) {
-            await yieldIfDue();
-            try {
-                const { url, login } = parseFeedAddress(address);
-                if (knownUrls.has(normalizeFeedUrl(url))) {
-                    counts.duplicateCount++;
-                    continue;
-                }
-                knownUrls.add(normalizeFeedUrl(url));
-                const categoryId = category ? categories.ensureCategory(category) : null;
-                // An entry whose title is its address would otherwise display the password.
-                const safeTitle = title === address ? null : title;
-                addedFeeds.push(
-                    await putFeed({ url, title: safeTitle, categoryId, feedCredentials: bindLogin(login, url) }),
-                );
-            } catch (error) {
-                if (error.code !== "invalid-url") throw error;
-                counts.invalidCount++;
-            }
-        }
-        await library.flush();
-        const { errors } = await refresh.refreshFeeds(addedFeeds);
-        return { addedCount: addedFeeds.length, ...counts, failedCount: errors.length };
-    };
 
     /**
      * Edits the user-chosen fields of a feed. `newCategoryName` files it under a new category. A higher keep limit
@@ -141,25 +93,39 @@ export const createSubscriptions = (dependencies) => {
         if (isLimitRaised) refresh.refreshFeed(feedId).catch(() => {});
     };
 
-    /**
-     * Changes the address or the login of a feed and keeps its items. Nothing changes unless the address gives a feed.
-     * `login` is `{ username, password }`, null to remove the stored one, or undefined to keep it.
-     */
-    const changeFeedSource = async (feedId, text, login) => {
-        const address = parseFeedAddress(text);
-        assertNotSubscribed(address.url, feedId);
-        const newLogin = login ?? address.login;
-        const feedCredentials =
-            newLogin || login === null
-                ? bindLogin(newLogin, address.url)
-                : await credentials.getCredentials(feeds.get(feedId));
-        const download = await feedLoader.downloadFeed({ url: address.url }, feedCredentials);
-        assertNotSubscribed(download.url, feedId);
-        await library.waitForItems();
-        await credentials.setCredentials(feedId, feedCredentials);
-        feeds.update(feedId, { url: download.url, hasCredentials: Boolean(feedCredentials), ...NO_VALIDATORS }, "user");
-        await feedWriter.storeDownload(feeds.get(feedId), download);
+    /** Returns the stored credentials of the feed if they belong to the host of `url`, and null otherwise. */
+    const getCredentialsForUrl = async (feedId, url) => {
+        const storedCredentials = await credentials.getCredentials(feeds.get(feedId));
+        return canSendCredentials(storedCredentials, url) ? storedCredentials : null;
     };
 
+    /**
+     * Changes the address or the login of a feed and keeps its items. Nothing changes unless the address gives a feed.
+     * `login` is `{ username, password }`, null to remove the stored one, or undefined to keep it for the same host.
+     */
+    const changeFeedSource = async (feedId, text, login) => {
+        await library.waitForItems();
+        const { url, login: addressLogin } = parseFeedAddress(text);
+        assertNotSubscribed(url, feedId);
+        const keepsLogin = login === undefined && !addressLogin;
+        const feedCredentials = keepsLogin
+            ? await getCredentialsForUrl(feedId, url)
+            : bindLogin(login ?? addressLogin, url);
+        const download = await feedLoader.downloadFeed({ url }, feedCredentials);
+        await library.withFeedLock(feedId, async () => {
+            if (!feeds.get(feedId)?.isSubscribed) return;
+            assertNotSubscribed(download.url, feedId);
+            await credentials.setCredentials(feedId, feedCredentials);
+            feeds.update(
+                feedId,
+                { url: download.url, hasCredentials: Boolean(feedCredentials), ...NO_VALIDATORS },
+                "user",
+            );
+            await feedWriter.applyDownload(feedId, download);
+        });
+        await library.flush();
+    };
+
+    const { importFeeds } = feedImporter;
     return { previewFeed, subscribe, subscribeToUrl, importFeeds, updateFeed, changeFeedSource };
 };

@@ -1,4 +1,5 @@
 import { createAppError } from "../../utils/createAppError";
+import { MAX_URL_LENGTH } from "../network/createHttpClient";
 
 const FEED_SCHEME_PATTERN = /^(?:feed|itpc|pcast|podcast):(?:\/\/)?/i;
 const HTTP_SCHEME_PATTERN = /^https?:\/\//i;
@@ -8,10 +9,18 @@ const createInvalidUrlError = () => createAppError("invalid-url", "The address i
 
 const parseUrl = (text) => {
     try {
-        const url = new URL(text);
-        return { url, username: decodeURIComponent(url.username), password: decodeURIComponent(url.password) };
+        return new URL(text);
     } catch {
         throw createInvalidUrlError();
+    }
+};
+
+/** A password can hold a "%" that starts no escape sequence. */
+const decodeUserInfo = (text) => {
+    try {
+        return decodeURIComponent(text);
+    } catch {
+        return text;
     }
 };
 
@@ -23,7 +32,9 @@ export const parseFeedAddress = (text) => {
     const address = text.trim().replace(FEED_SCHEME_PATTERN, "");
     const isSchemeAssumed = !HTTP_SCHEME_PATTERN.test(address);
     if (isSchemeAssumed && (OTHER_SCHEME_PATTERN.test(address) || /\s/.test(address))) throw createInvalidUrlError();
-    const { url, username, password } = parseUrl(isSchemeAssumed ? `https://${address}` : address);
+    if (address.length > MAX_URL_LENGTH) throw createInvalidUrlError();
+    const url = parseUrl(isSchemeAssumed ? `https://${address}` : address);
+    const [username, password] = [url.username, url.password].map(decodeUserInfo);
     if (isSchemeAssumed && !url.hostname.includes(".") && !url.port) throw createInvalidUrlError();
     url.username = "";
     url.password = "";
@@ -36,7 +47,7 @@ export const normalizeFeedUrl = (url) => url.replace(HTTP_SCHEME_PATTERN, "").re
 
 export const getHostname = (url) => new URL(url).hostname.replace(/^www\./, "");
 
-export const findFeedByUrl = (feeds, url) => {
+const findFeedByUrl = (feeds, url) => {
     const normalizedUrl = normalizeFeedUrl(url);
     return feeds.find((feed) => normalizeFeedUrl(feed.url) === normalizedUrl);
 };

@@ -3,13 +3,18 @@ import { normalizeText } from "../search/matchText";
 import { parseField } from "./fieldRules";
 import { compareBySortIndex } from "./records";
 
+// Two devices can give different categories the same `sortIndex`.
+const compareCategories = (first, second) => compareBySortIndex(first, second) || (first.id < second.id ? -1 : 1);
+
 export const createCategories = ({ adapters: { random }, library }) => {
     const { categories, feeds } = library;
 
-    const listCategories = () => categories.getAll().sort(compareBySortIndex);
+    const listCategories = () => categories.getAll().sort(compareCategories);
 
-    const findCategoryByName = (name) =>
-        categories.getAll().find((category) => normalizeText(category.name) === normalizeText(name));
+    const findCategoryByName = (name) => {
+        const normalizedName = normalizeText(name);
+        return categories.getAll().find((category) => normalizeText(category.name) === normalizedName);
+    };
 
     /** Returns the id of the category named `nameText`, adding it in memory when there is none. */
     const ensureCategory = (nameText) => {

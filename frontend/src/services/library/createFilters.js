@@ -9,7 +9,7 @@ import { isFiltered } from "./records";
 
 /** Keeps `filterIds` of every item equal to the ids of the keyword filters that match it, or null for none. */
 export const createFilters = ({ adapters: { random }, library, settings, textIndex }) => {
-    const { filters, items } = library;
+    const { feeds, filters, items } = library;
     const progressStore = createStore(() => ({ progress: null }));
     const runExclusively = pLimit(1);
     let revision = 0;
@@ -52,11 +52,13 @@ export const createFilters = ({ adapters: { random }, library, settings, textInd
             if (settings.getSetting("areFiltersApplied")) return;
             const startRevision = revision;
             const yieldIfDue = createYielder();
-            const feedIds = items.getPartitionIds();
+            // A feed without items is included: its first fetch may be under way, with the earlier filters.
+            const feedIds = feeds.getAll().map((feed) => feed.id);
             try {
                 for (const [index, feedId] of feedIds.entries()) {
                     progressStore.setState({ progress: index / feedIds.length });
                     await library.withFeedLock(feedId, () => applyFiltersToFeed(feedId, yieldIfDue));
+                    await yieldIfDue();
                 }
                 if (revision === startRevision) await settings.setSetting("areFiltersApplied", true);
             } finally {

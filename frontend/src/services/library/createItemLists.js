@@ -27,7 +27,11 @@ export const createItemLists = ({ library, duplicateIndex }) => {
     const getScopePredicate = (scope) => {
         if (scope.type === "saved") return (item) => item.saved;
         if (scope.type === "filter") return (item) => isFiltered(item) && item.filterIds.includes(scope.id);
-        if (scope.type === "all") return (item) => item.saved || !isFiltered(item);
+        if (scope.type === "all") {
+            // An item of a deleted feed that has been unsaved stays stored for Undo.
+            const subscribedFeedIds = new Set(library.getSubscribedFeeds().map((feed) => feed.id));
+            return (item) => item.saved || (!isFiltered(item) && subscribedFeedIds.has(item.feedId));
+        }
         return (item) => !isFiltered(item);
     };
 

@@ -1,14 +1,18 @@
 import { bytesToHex } from "@noble/hashes/utils.js";
+import { createStore } from "zustand/vanilla";
 
 import { createKeyedLimit } from "../../utils/createKeyedLimit";
 import { createArticleFiles } from "../storage/createArticleFiles";
 import { createDatabase } from "../storage/createDatabase";
+import { createQuarantine } from "../storage/createQuarantine";
 
 const ITEM_KEY_BYTE_COUNT = 8;
 
 /** Creates the user's stored data: the tables and article files that every other service reads and edits. */
 export const createLibrary = (adapters) => {
-    const database = createDatabase(adapters);
+    const statusStore = createStore(() => ({ writeError: null, corruptValueCount: 0 }));
+    const quarantine = createQuarantine(adapters, statusStore);
+    const database = createDatabase(adapters, quarantine);
     const startupTables = [];
     const deferredTables = [];
     const retentionRules = [];
@@ -36,10 +40,18 @@ export const createLibrary = (adapters) => {
     const queue = defineTable({ name: "queue", keyField: "itemKey" });
     const articleFiles = createArticleFiles({ fileStorage: adapters.fileStorage, items });
 
+    const setWriteError = (writeError) => {
+        if (writeError !== statusStore.getState().writeError) statusStore.setState({ writeError });
+    };
+
+    /** Stores every edit made so far. Rejects with "write-failed", which `statusStore` also reports. */
     const flush = async () => {
-        const fileOperations = articleFiles.takePendingOperations();
-        await database.flush();
-        for (const runOperation of fileOperations) await runOperation();
+        try {
+            setWriteError(await articleFiles.updateFilesAfter(database.flush));
+        } catch (error) {
+            setWriteError(error);
+            throw error;
+        }
     };
 
     const loadTables = async (tables) => {
@@ -69,7 +81,7 @@ export const createLibrary = (adapters) => {
         items,
         queue,
         articleFiles,
-        statusStore: database.statusStore,
+        statusStore,
         defineTable,
         /** Defines a table that start-up does not load. Its owner calls `loadTable` before the first edit. */
         defineOnDemandTable: database.defineTable,
@@ -81,8 +93,9 @@ export const createLibrary = (adapters) => {
         waitForItems: () => itemsReadyPromise,
         flush,
         retryWrites: flush,
-        dismissCorruptValues: () => database.statusStore.setState({ corruptValueCount: 0 }),
-        hasQuarantinedValues: database.hasQuarantinedValues,
+        dismissCorruptValues: quarantine.dismissValues,
+        /** While this is true, a file that looks unreferenced may belong to a quarantined value and must be kept. */
+        hasQuarantinedValues: quarantine.hasValues,
         /** `(feedId, task)`: serializes the tasks that add, delete or rewrite the content of one feed's items. */
         withFeedLock: createKeyedLimit(1),
         createItemKey: () => bytesToHex(adapters.random.getRandomBytes(ITEM_KEY_BYTE_COUNT)),

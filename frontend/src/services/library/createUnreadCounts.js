@@ -24,8 +24,7 @@ export const createUnreadCounts = ({ library, duplicateIndex }) => {
     const getUnreadTotal = (feeds) => {
         const feedIds = new Set(feeds.filter((feed) => !feed.muted).map((feed) => feed.id));
         const sum = [...feedIds].reduce((total, feedId) => total + getUnreadCount(feedId), 0);
-        const isIncluded = (item) => feedIds.has(item.feedId) && isCountedAsUnread(item);
-        return sum - duplicateIndex.getRedundantCopies(isIncluded).length;
+        return sum - duplicateIndex.countRedundantUnreadCopies(feedIds);
     };
 
     return { table, getUnreadCount, getUnreadTotal, recountFeed };

@@ -1,5 +1,7 @@
 import { createAppError } from "../../utils/createAppError";
 
+export const MAX_FEED_TITLE_LENGTH = 200;
+
 const createTextRule = (maxLength, emptyMessage) => (text) => {
     const length = [...text.trim()].length;
     if (length === 0) return emptyMessage;
@@ -9,7 +11,7 @@ const createTextRule = (maxLength, emptyMessage) => (text) => {
 /** Each rule returns true or the message to show, as the `validate` option of react-hook-form expects. */
 export const FIELD_RULES = {
     categoryName: createTextRule(40, "Enter a name."),
-    feedTitle: createTextRule(200, "Enter a title."),
+    feedTitle: createTextRule(MAX_FEED_TITLE_LENGTH, "Enter a title."),
     filterTerm: createTextRule(60, "Enter a word or phrase."),
 };
 

@@ -1,3 +1,6 @@
+/** The feed fields that make its next request unconditional. */
+export const NO_VALIDATORS = { etag: null, lastModified: null };
+
 /** Returns a feed record. `fields` must hold `id`, `url`, `syncKey`, `title` and `subscribedAt`. */
 export const createFeedRecord = (fields) => ({
     kind: "article",

@@ -6,7 +6,7 @@ export const createConnectivity = ({ adapters: { network } }) => {
     const store = createStore(() => ({ isOnline: true, isMetered: false }));
 
     /** Reads the network state again. Change events do not arrive while the app is suspended. */
-    const updateState = async () => store.setState(await network.getState());
+    const updateState = async () => store.setState(await network.getState().catch(store.getState));
 
     network.subscribe((state) => store.setState(state));
 

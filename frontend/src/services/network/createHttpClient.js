@@ -7,7 +7,10 @@ import { createStatusError } from "./createStatusError";
 export const USER_AGENT = "Dogear/1.0 (feed reader)";
 const IDLE_TIMEOUT_MS = 15_000;
 const TOTAL_TIMEOUT_MS = 120_000;
+// A request that has been idle for this long was suspended with the app, or its timer would have ended it.
+const SUSPENSION_THRESHOLD_MS = 2 * IDLE_TIMEOUT_MS;
 const MAX_REDIRECT_COUNT = 10;
+export const MAX_URL_LENGTH = 8192;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 const PERMANENT_REDIRECT_STATUSES = [301, 308];
 
@@ -18,16 +21,24 @@ const parseHttpUrl = (text, baseUrl) => {
     }
     url.username = "";
     url.password = "";
+    if (url.href.length > MAX_URL_LENGTH)
+        throw createAppError("invalid-url", `URL exceeds ${MAX_URL_LENGTH} characters`);
     return url;
 };
 
 /** Credentials go only to the origin that they were entered for, or to the https version of it. */
+export const canSendCredentials = (credentials, url) =>
+    Boolean(credentials) &&
+    [credentials.origin, credentials.origin.replace(/^http:/, "https:")].includes(new URL(url).origin);
+
 export const getAuthorizationHeaders = (credentials, url) => {
-    if (!credentials) return {};
-    const { origin, username, password } = credentials;
-    if (![origin, origin.replace(/^http:/, "https:")].includes(new URL(url).origin)) return {};
+    if (!canSendCredentials(credentials, url)) return {};
+    const { username, password } = credentials;
     return { Authorization: `Basic ${toBase64(utf8fromStringLoose(`${username}:${password}`))}` };
 };
+
+/** Returns the header `name` if it can be stored and sent back: Android refuses a header value that is not ASCII. */
+const getValidator = (response, name) => /^[ -~]{1,1024}$/.exec(response.headers.get(name) ?? "")?.[0] ?? null;
 
 const readBody = async (response, maxBytes, onProgress) => {
     const createSizeError = () => createAppError("too-large", `Response body exceeds ${maxBytes} bytes`, { maxBytes });
@@ -49,10 +60,11 @@ const readBody = async (response, maxBytes, onProgress) => {
 /** The one boundary for GET requests to feeds and sites: no cookies, checked redirects, timeouts and size limits. */
 export const createHttpClient = ({ adapters, connectivity }) => {
     const followRedirects = async (request, signal, onProgress) => {
-        const { url: requestUrl, headers, credentials, maxBytes, skipsBody } = request;
+        const { url: requestUrl, headers, credentials, maxBytes, skipsBody, isUrlAllowed = () => true } = request;
         let url = parseHttpUrl(requestUrl);
         let permanentUrl = url;
         for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount++) {
+            if (!isUrlAllowed(url.href)) throw createAppError("url-not-allowed", "isUrlAllowed refused the URL");
             const response = await adapters.fetch(url.href, {
                 headers: { "User-Agent": USER_AGENT, ...headers, ...getAuthorizationHeaders(credentials, url.href) },
                 credentials: "omit",
@@ -74,25 +86,23 @@ export const createHttpClient = ({ adapters, connectivity }) => {
                 url: url.href,
                 permanentUrl: permanentUrl.href,
                 contentType: response.headers.get("content-type"),
-                etag: response.headers.get("etag"),
-                lastModified: response.headers.get("last-modified"),
+                etag: getValidator(response, "etag"),
+                lastModified: getValidator(response, "last-modified"),
                 bytes: isNotModified || skipsBody ? new Uint8Array() : await readBody(response, maxBytes, onProgress),
             };
         }
         throw createAppError("too-many-redirects", `More than ${MAX_REDIRECT_COUNT} redirects`);
     };
 
-    /**
-     * Fetches `{ url, maxBytes, headers?, credentials?, skipsBody? }`. In the result, `url` is the final URL, and
-     * `permanentUrl` the last one that was reached through permanent redirects alone.
-     */
-    const fetchResource = async (request) => {
+    const sendRequest = async (request) => {
         connectivity.assertOnline();
         const controller = new AbortController();
         const abortRequest = () => controller.abort();
         const totalTimer = setTimeout(abortRequest, TOTAL_TIMEOUT_MS);
         let idleTimer;
+        let lastProgressAt;
         const restartIdleTimer = () => {
+            lastProgressAt = adapters.clock.getTime();
             clearTimeout(idleTimer);
             idleTimer = setTimeout(abortRequest, IDLE_TIMEOUT_MS);
         };
@@ -102,9 +112,10 @@ export const createHttpClient = ({ adapters, connectivity }) => {
         } catch (error) {
             if (error.isAppError) throw error;
             const code = controller.signal.aborted ? "timeout" : "unreachable";
+            const wasSuspended = adapters.clock.getTime() - lastProgressAt > SUSPENSION_THRESHOLD_MS;
             await connectivity.updateState();
             connectivity.assertOnline();
-            throw createAppError(code, `Request failed: ${error.message}`, { cause: error });
+            throw createAppError(code, `Request failed: ${error.message}`, { cause: error, wasSuspended });
         } finally {
             clearTimeout(totalTimer);
             clearTimeout(idleTimer);
@@ -112,6 +123,14 @@ export const createHttpClient = ({ adapters, connectivity }) => {
             abortRequest();
         }
     };
+
+    /**
+     * Fetches `{ url, maxBytes, headers?, credentials?, skipsBody?, isUrlAllowed? }`. `isUrlAllowed(url)` is asked
+     * before every request, redirects included. In the result, `url` is the final URL, and `permanentUrl` the last one
+     * that was reached through permanent redirects alone. A request that the app's suspension broke is sent again.
+     */
+    const fetchResource = (request) =>
+        sendRequest(request).catch((error) => (error.wasSuspended ? sendRequest(request) : Promise.reject(error)));
 
     return { fetchResource };
 };

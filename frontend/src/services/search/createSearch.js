@@ -2,6 +2,7 @@ import { createYielder } from "../../utils/createYielder";
 import { createQueryMatcher, normalizeText } from "./matchText";
 
 const REPORT_INTERVAL_MS = 50;
+const HEADINGS_PER_STEP = 500;
 
 export const createSearch = ({ adapters: { clock }, library, textIndex }) => {
     /**
@@ -15,7 +16,6 @@ export const createSearch = ({ adapters: { clock }, library, textIndex }) => {
         const matchingIndexes = [];
         const remainingIndexesByFeedId = new Map();
         const feedTitles = new Map(library.feeds.getAll().map((feed) => [feed.id, normalizeText(feed.title)]));
-        const getHeading = (item) => `${normalizeText(item.title)}\n${feedTitles.get(item.feedId)}`;
         let reportedAt = -Infinity;
 
         const reportResults = (progress) => {
@@ -31,24 +31,28 @@ export const createSearch = ({ adapters: { clock }, library, textIndex }) => {
         };
 
         // Headings are in memory, so their matches appear before any file is read.
-        for (const [index, item] of items.entries()) {
-            if (isMatch(getHeading(item))) matchingIndexes.push(index);
-            else if (remainingIndexesByFeedId.has(item.feedId)) remainingIndexesByFeedId.get(item.feedId).push(index);
-            else remainingIndexesByFeedId.set(item.feedId, [index]);
-            if (index % 500 !== 499) continue;
+        const headings = [];
+        for (let index = 0; index < items.length; index++) {
+            const { title, feedId } = items[index];
+            headings.push(`${normalizeText(title)}\n${feedTitles.get(feedId)}`);
+            if (isMatch(headings[index])) matchingIndexes.push(index);
+            else if (remainingIndexesByFeedId.has(feedId)) remainingIndexesByFeedId.get(feedId).push(index);
+            else remainingIndexesByFeedId.set(feedId, [index]);
+            if ((index + 1) % HEADINGS_PER_STEP !== 0) continue;
             reportIfDue(0);
             await yieldIfDue();
             if (signal?.aborted) return;
         }
+        reportIfDue(0);
 
         for (const [feedIndex, [feedId, indexes]] of [...remainingIndexesByFeedId].entries()) {
-            reportIfDue(feedIndex / remainingIndexesByFeedId.size);
             const getBodyText = await library.withFeedLock(feedId, () => textIndex.loadFeedTexts(feedId));
-            for (const index of indexes) {
-                if (isMatch(`${getHeading(items[index])}\n${getBodyText(items[index])}`)) matchingIndexes.push(index);
-            }
-            await yieldIfDue();
             if (signal?.aborted) return;
+            for (const index of indexes) {
+                if (isMatch(headings[index], getBodyText(items[index]))) matchingIndexes.push(index);
+            }
+            reportIfDue(feedIndex / remainingIndexesByFeedId.size);
+            await yieldIfDue();
         }
         reportResults(1);
     };

@@ -1,5 +1,7 @@
 import { createAppError } from "../../utils/createAppError";
+import { createYielder } from "../../utils/createYielder";
 import { getFingerprint } from "../../utils/getFingerprint";
+import { guardWrite } from "./guardWrite";
 
 const ARTICLE_DIRECTORY = "articles";
 // Holds a second copy of each saved item's files, because the phone's backup leaves ARTICLE_DIRECTORY out.
@@ -13,50 +15,62 @@ export const serializeArticle = (itemKey, content) => {
     return { fileName: `${itemKey}-${getFingerprint(text)}.json`, text };
 };
 
+const parseArticle = (text) => {
+    try {
+        return JSON.parse(text);
+    } catch {
+        return null;
+    }
+};
+
 /** Stores the files that `excerptFile` and `fullFile` of the records in `items` name. */
 export const createArticleFiles = ({ fileStorage, items }) => {
-    const writtenFileNames = new Set();
+    // The files written before `reconcileFiles` has finished, whose items may not exist yet. Null afterwards.
+    let recentFileNames = new Set();
     let pendingOperations = [];
 
     const getOwner = (fileName) => {
-        const item = items.get(fileName.split("-")[0]);
-        return getItemFileNames(item).includes(fileName) ? item : undefined;
+        const item = items.get(fileName.slice(0, fileName.indexOf("-")));
+        return item?.excerptFile === fileName || item?.fullFile === fileName ? item : undefined;
     };
 
-    const writeText = (path, text) =>
-        fileStorage.writeText(path, text).catch((cause) => {
-            throw createAppError("write-failed", `Writing file "${path}" failed`, { cause });
-        });
+    const writeText = (path, text) => guardWrite(path, fileStorage.writeText(path, text));
 
     /** Writes a result of `serializeArticle`. Call it before storing the item that refers to the file. */
     const writeArticle = ({ fileName, text }) => {
-        writtenFileNames.add(fileName);
+        recentFileNames?.add(fileName);
         return writeText(`${ARTICLE_DIRECTORY}/${fileName}`, text);
     };
 
-    const readText = async (fileName) =>
-        (await fileStorage.readText(`${ARTICLE_DIRECTORY}/${fileName}`)) ??
-        (await fileStorage.readText(`${SAVED_DIRECTORY}/${fileName}`));
-
-    /** Returns the content in `fileName`, or null when `fileName` is null or the file is missing or unreadable. */
-    const readArticle = async (fileName) => {
-        if (!fileName) return null;
+    const readText = async (fileName) => {
         try {
-            return JSON.parse(await readText(fileName));
-        } catch {
-            return null;
+            return (
+                (await fileStorage.readText(`${ARTICLE_DIRECTORY}/${fileName}`)) ??
+                (await fileStorage.readText(`${SAVED_DIRECTORY}/${fileName}`))
+            );
+        } catch (cause) {
+            throw createAppError("read-failed", `Reading file "${fileName}" failed`, { cause });
         }
     };
 
+    /**
+     * Returns the content in `fileName`, or null when `fileName` is null or the file is missing or damaged. Rejects
+     * with "read-failed" when the file exists but cannot be read now.
+     */
+    const readArticle = async (fileName) => (fileName ? parseArticle(await readText(fileName)) : null);
+
     const copyToSavedDirectory = async (fileName) => {
-        const text = await readText(fileName);
+        const text = getOwner(fileName)?.saved ? await readText(fileName) : null;
         if (text !== null) await writeText(`${SAVED_DIRECTORY}/${fileName}`, text);
     };
 
+    /** A file that cannot be deleted now is deleted at the next start-up. */
+    const deleteFile = (directory, fileName) => fileStorage.deleteFile(`${directory}/${fileName}`).catch(() => {});
+
     const deleteIfUnreferenced = async (fileName) => {
         if (getOwner(fileName)) return;
-        await fileStorage.deleteFile(`${ARTICLE_DIRECTORY}/${fileName}`);
-        await fileStorage.deleteFile(`${SAVED_DIRECTORY}/${fileName}`);
+        await deleteFile(ARTICLE_DIRECTORY, fileName);
+        await deleteFile(SAVED_DIRECTORY, fileName);
     };
 
     items.subscribe(({ previous, next }) => {
@@ -71,31 +85,56 @@ export const createArticleFiles = ({ fileStorage, items }) => {
         }
     });
 
-    /** Returns the copies and deletions that item edits so far require. Run them once those edits are stored. */
-    const takePendingOperations = () => {
+    /**
+     * Awaits `storeItems`, then makes the copies and deletions that the stored item edits require. Resolves to the
+     * error of a copy that could not be written, or null. What has not been done is retried by the next call.
+     */
+    const updateFilesAfter = async (storeItems) => {
         const operations = pendingOperations;
         pendingOperations = [];
-        return operations;
-    };
-
-    /** Completes the file operations that an interruption cut short, and returns the names of all present files. */
-    const reconcileFiles = async ({ canDelete, yieldIfDue }) => {
-        const articleFileNames = new Set(await fileStorage.listFiles(ARTICLE_DIRECTORY));
-        const savedFileNames = new Set(await fileStorage.listFiles(SAVED_DIRECTORY));
-        const fileNames = new Set([...articleFileNames, ...savedFileNames]);
-        for (const fileName of fileNames) {
-            const owner = getOwner(fileName);
-            if (!owner) {
-                if (canDelete && !writtenFileNames.has(fileName)) await deleteIfUnreferenced(fileName);
-            } else if (owner.saved && !savedFileNames.has(fileName)) {
-                await copyToSavedDirectory(fileName);
-            } else if (!owner.saved && savedFileNames.has(fileName) && articleFileNames.has(fileName)) {
-                await fileStorage.deleteFile(`${SAVED_DIRECTORY}/${fileName}`);
-            }
+        try {
+            await storeItems();
+        } catch (error) {
+            pendingOperations = operations.concat(pendingOperations);
+            throw error;
+        }
+        const yieldIfDue = createYielder();
+        let writeError = null;
+        for (const runOperation of operations) {
+            await runOperation().catch((error) => {
+                pendingOperations.push(runOperation);
+                if (error.code === "write-failed") writeError = error;
+            });
             await yieldIfDue();
         }
-        return { has: (fileName) => fileNames.has(fileName) || writtenFileNames.has(fileName) };
+        return writeError;
     };
 
-    return { writeArticle, readArticle, takePendingOperations, reconcileFiles };
+    /**
+     * Completes the file operations that an interruption cut short; the next `updateFilesAfter` makes the copies.
+     * Resolves to the Set of the names of all present files.
+     */
+    const reconcileFiles = async ({ canDelete }) => {
+        const yieldIfDue = createYielder();
+        const fileNames = new Set(await fileStorage.listFiles(ARTICLE_DIRECTORY));
+        const savedFileNames = new Set(await fileStorage.listFiles(SAVED_DIRECTORY));
+        for (const fileName of savedFileNames) {
+            if (!fileNames.has(fileName)) fileNames.add(fileName);
+            else if (getOwner(fileName)?.saved === false) await deleteFile(SAVED_DIRECTORY, fileName);
+        }
+        let fileCount = 0;
+        for (const fileName of fileNames) {
+            const owner = getOwner(fileName);
+            if (owner?.saved && !savedFileNames.has(fileName))
+                pendingOperations.push(() => copyToSavedDirectory(fileName));
+            const isOrphan = !owner && canDelete && !recentFileNames?.has(fileName);
+            if (isOrphan) await deleteIfUnreferenced(fileName);
+            if (isOrphan || ++fileCount % 200 === 0) await yieldIfDue();
+        }
+        recentFileNames?.forEach((fileName) => fileNames.add(fileName));
+        recentFileNames = null;
+        return fileNames;
+    };
+
+    return { writeArticle, readArticle, deleteIfUnreferenced, updateFilesAfter, reconcileFiles };
 };

@@ -1,12 +1,10 @@
 import pLimit from "p-limit";
-import { createStore } from "zustand/vanilla";
 
-import { createAppError } from "../../utils/createAppError";
 import { createYielder } from "../../utils/createYielder";
 import { createTable } from "./createTable";
+import { guardWrite } from "./guardWrite";
 import { migrateSchema } from "./migrateSchema";
 
-const QUARANTINE_PREFIX = "quarantine/";
 const READ_BATCH_SIZE = 20;
 
 const parseStorageKey = (storageKey) => {
@@ -25,13 +23,11 @@ const parseChunk = (value, keyField) => {
 };
 
 /** Stores tables (see `createTable`) in the key-value storage. Edits are in memory until `flush` resolves. */
-export const createDatabase = (adapters) => {
-    const { keyValueStorage, clock } = adapters;
+export const createDatabase = (adapters, quarantine) => {
+    const { keyValueStorage } = adapters;
     const tables = [];
     const runExclusively = pLimit(1);
-    const statusStore = createStore(() => ({ writeError: null, corruptValueCount: 0 }));
     let storedChunks = [];
-    let hasQuarantinedValues = false;
 
     /** `flush` writes tables in definition order, except that one with `isWrittenFirst` precedes all others. */
     const defineTable = ({ isWrittenFirst = false, ...definition }) => {
@@ -43,15 +39,8 @@ export const createDatabase = (adapters) => {
     const open = async () => {
         await migrateSchema(adapters);
         const storageKeys = await keyValueStorage.getAllKeys();
-        hasQuarantinedValues = storageKeys.some((key) => key.startsWith(QUARANTINE_PREFIX));
+        await quarantine.load(storageKeys);
         storedChunks = storageKeys.map(parseStorageKey);
-    };
-
-    const quarantineValue = async (storageKey, value) => {
-        await keyValueStorage.setItem(`${QUARANTINE_PREFIX}${clock.getTime()}/${storageKey}`, value);
-        await keyValueStorage.removeItem(storageKey);
-        hasQuarantinedValues = true;
-        statusStore.setState(({ corruptValueCount }) => ({ corruptValueCount: corruptValueCount + 1 }));
     };
 
     /** Reads `table` from storage. Call it after `open` and before the first edit of that table. */
@@ -67,7 +56,7 @@ export const createDatabase = (adapters) => {
                 const value = valuesByKey.get(storageKey) ?? "";
                 const records = parseChunk(value, table.keyField);
                 if (records) table.loadChunk(partitionId, index, records);
-                else await quarantineValue(storageKey, value);
+                else await quarantine.moveValue(storageKey, value);
             }
             await yieldIfDue();
         }
@@ -78,25 +67,22 @@ export const createDatabase = (adapters) => {
         const writes = tables.flatMap((table) => table.takeWrites());
         for (const [index, { key, value }] of writes.entries()) {
             try {
-                await (value === null ? keyValueStorage.removeItem(key) : keyValueStorage.setItem(key, value));
-            } catch (cause) {
+                await guardWrite(
+                    key,
+                    value === null ? keyValueStorage.removeItem(key) : keyValueStorage.setItem(key, value),
+                );
+            } catch (error) {
                 writes.slice(index).forEach((write) => write.markDirty());
-                const writeError = createAppError("write-failed", `Writing key "${key}" failed`, { cause });
-                statusStore.setState({ writeError });
-                throw writeError;
+                throw error;
             }
         }
-        if (statusStore.getState().writeError) statusStore.setState({ writeError: null });
     };
 
     return {
-        statusStore,
         defineTable,
         open,
         loadTable,
         /** Stores every edit made so far. After a failure the edits stay in memory, and the next call retries them. */
         flush: () => runExclusively(writeDirtyChunks),
-        /** While this is true, data that looks unreferenced may belong to a quarantined value and must be kept. */
-        hasQuarantinedValues: () => hasQuarantinedValues,
     };
 };

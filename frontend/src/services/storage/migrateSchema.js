@@ -1,4 +1,5 @@
 import { createAppError } from "../../utils/createAppError";
+import { guardWrite } from "./guardWrite";
 
 const SCHEMA_VERSION_KEY = "schemaVersion";
 
@@ -12,8 +13,10 @@ const MIGRATIONS = [];
 export const migrateSchema = async (adapters, migrations = MIGRATIONS) => {
     const { keyValueStorage } = adapters;
     const currentVersion = migrations.length + 1;
+    const storeVersion = (version) =>
+        guardWrite(SCHEMA_VERSION_KEY, keyValueStorage.setItem(SCHEMA_VERSION_KEY, String(version)));
     const storedValue = await keyValueStorage.getItem(SCHEMA_VERSION_KEY);
-    if (storedValue === null) return keyValueStorage.setItem(SCHEMA_VERSION_KEY, String(currentVersion));
+    if (storedValue === null) return storeVersion(currentVersion);
 
     const storedVersion = Number(storedValue);
     if (!Number.isInteger(storedVersion) || storedVersion < 1) {
@@ -24,6 +27,6 @@ export const migrateSchema = async (adapters, migrations = MIGRATIONS) => {
     }
     for (let version = storedVersion; version < currentVersion; version++) {
         await migrations[version - 1](adapters);
-        await keyValueStorage.setItem(SCHEMA_VERSION_KEY, String(version + 1));
+        await storeVersion(version + 1);
     }
 };
