@@ -1,5 +1,6 @@
 // The preview's entry: the same <App> as on a phone, with browser adapters.
 import "@expo/metro-runtime";
+import "./preview/preview.css";
 
 import { registerRootComponent } from "expo";
 

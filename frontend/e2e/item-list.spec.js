@@ -75,6 +75,17 @@ test("items that arrive above a scrolled list stay unread and do not move it", a
     await expect.poll(() => getReadTitles(app)).toEqual(["Story 1", "Story 2", "Story 3"]);
 });
 
+test("items of a new day come into view at the top of the list", async ({ app, page, site }) => {
+    const items = buildStories(Array.from({ length: 20 }, (_, index) => 50 + index));
+    await openFeed({ app, site }, items);
+
+    const newItem = { id: "new", title: "New", publishedAt: Date.now() - 1000 };
+    site.setRoute(FEED_URL, { body: buildRssFeed({ title: "Gazette", items: [newItem, ...items] }) });
+    await app.evaluate(({ services }) => services.refresh.refreshAutomaticFeeds());
+
+    await expect(getRow(page, "New")).toBeInViewport({ ratio: 1 });
+});
+
 test("a swipe to the right toggles read without opening the item", async ({ app, page, site }) => {
     await openFeed({ app, site }, createStories(3));
 
@@ -84,6 +95,14 @@ test("a swipe to the right toggles read without opening the item", async ({ app,
     await swipeRow(getRow(page, "Story 2"), { dx: 130 });
     await expect(getRow(page, "Story 2")).toHaveAccessibleName(/^Unread/);
     await expect(page).toHaveURL(/\/items/);
+});
+
+test("a swipe gives one haptic impact when it reaches its action", async ({ app, page, site }) => {
+    await openFeed({ app, site }, createStories(3));
+
+    await dragRow(getRow(page, "Story 2"), { dx: 130 });
+
+    await expect.poll(() => app.evaluate(({ adapters }) => adapters.haptics.impactCount)).toBe(1);
 });
 
 test("a swipe to the left saves the item", async ({ app, page, site }) => {

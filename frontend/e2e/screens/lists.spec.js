@@ -30,7 +30,7 @@ test("item list", async ({ app, page }) => {
     );
     await app.captureScreen("list-unread");
 
-    const endTouch = await dragRow(getRows(page).nth(1), { dx: 130 });
+    const endTouch = await dragRow(getRows(page).nth(1), { dx: -130 });
     await app.captureScreen("list-swipe");
     await endTouch("touchCancel");
 
@@ -103,5 +103,6 @@ test("search", async ({ app, page }) => {
     await page.getByRole("button", { name: "Search everywhere" }).click();
     await page.getByRole("searchbox").fill("harbor");
     await expect(page.getByText(/^\d+ results$/)).toBeVisible();
+    await expect(page.getByRole("button", { name: "Harbor Ledger, Feed" })).toBeInViewport();
     await app.captureScreen("search-results");
 });

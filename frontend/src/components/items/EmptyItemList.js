@@ -37,7 +37,7 @@ export const EmptyItemList = ({ scope, feedError, isRefreshing, onRefresh, onEdi
             isInline
             icon={isUnreadOnly ? "checkmark-done" : "newspaper-outline"}
             title={isUnreadOnly ? "All caught up" : "No items yet"}
-            message={isOnline ? "New items appear here as they arrive." : "New items appear once you're back online."}
+            message={isOnline ? "New items will appear here." : "New items appear once you're back online."}
             action={{ label: "Refresh", ...refreshAction }}
             secondaryAction={showAllAction}
         />

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import { useCallback, useMemo, useRef, useState } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useMarkReadOnScroll } from "../../hooks/useMarkReadOnScroll";
@@ -15,8 +15,9 @@ import { ItemRow } from "./ItemRow";
 
 // The padding lets the last row scroll clear of a toast.
 const CONTENT_STYLE = { paddingBottom: SPACING.xl * 2 };
-// Rows inserted above do not move the visible ones, except at the top of the list, where they come into view.
-const POSITION_OPTIONS = { autoscrollToTopThreshold: SPACING.sm };
+// FlashList keeps its first visible row in position when rows are inserted. At the top of the list that is this spacer,
+// so new rows come into view there, while further down they leave the visible rows unmoved.
+const ANCHOR_ROW = { type: "anchor", key: "anchor" };
 
 const HEADING_STYLE = { textTransform: "uppercase", letterSpacing: 0.8 };
 
@@ -30,7 +31,7 @@ const ListHeading = ({ title }) => (
         variant="caption"
         weight="semibold"
         color="textMuted"
-        className="pb-0.5 pl-8 pr-4 pt-5"
+        className="pb-0.5 pl-8 pr-4 pt-4"
         style={HEADING_STYLE}
     >
         {title}
@@ -48,18 +49,19 @@ export const ItemList = ({ items, scope, dayField, query, marksReadOnScroll, hea
     const openItem = useOpenItem();
     const [menuItemKey, setMenuItemKey] = useState(null);
     const [isScrollEnabled, setScrollEnabled] = useState(true);
-    const rows = useMemo(() => buildListRows(items, dayField), [items, dayField]);
+    const rows = useMemo(() => [ANCHOR_ROW, ...buildListRows(items, dayField)], [items, dayField]);
     const itemKeys = useMemo(() => items.map((item) => item.key), [items]);
     const markPassedRows = useMarkReadOnScroll(listRef, rows);
     const openListedItem = useCallback((item) => openItem(item, itemKeys), [openItem, itemKeys]);
     useScrollToTop(listRef);
 
     const showsSource = scope.type !== "feed";
+    const headingPrefix = dayField === "savedAt" ? "Saved " : "";
     const renderRow = useCallback(
-        ({ item: row }) =>
-            row.type === "heading" ? (
-                <ListHeading title={formatDayHeading(row.time, now)} />
-            ) : (
+        ({ item: row }) => {
+            if (row.type === "anchor") return <View className="h-1" />;
+            if (row.type === "heading") return <ListHeading title={headingPrefix + formatDayHeading(row.time, now)} />;
+            return (
                 <ItemRow
                     listedItem={row.item}
                     now={now}
@@ -70,13 +72,14 @@ export const ItemList = ({ items, scope, dayField, query, marksReadOnScroll, hea
                     onOpenMenu={setMenuItemKey}
                     setScrollEnabled={setScrollEnabled}
                 />
-            ),
-        [now, query, isCompact, showsSource, openListedItem],
+            );
+        },
+        [now, headingPrefix, query, isCompact, showsSource, openListedItem],
     );
 
     return (
         <>
-            {rows.length === 0 && !header ? (
+            {items.length === 0 && !header ? (
                 <ScrollView
                     contentContainerClassName="grow justify-center pb-8"
                     keyboardShouldPersistTaps="handled"
@@ -94,7 +97,6 @@ export const ItemList = ({ items, scope, dayField, query, marksReadOnScroll, hea
                     getItemType={getRowType}
                     ListHeaderComponent={header}
                     contentContainerStyle={CONTENT_STYLE}
-                    maintainVisibleContentPosition={POSITION_OPTIONS}
                     scrollEnabled={isScrollEnabled}
                     keyboardDismissMode="on-drag"
                     keyboardShouldPersistTaps="handled"

@@ -39,7 +39,7 @@ export const SavedScreen = () => {
             header={
                 <TabHeader
                     title="Saved"
-                    subtitle={hasItems && `${formatQuantity(items.length, "item")}, newest saved first`}
+                    subtitle={hasItems && formatQuantity(items.length, "item")}
                     actions={hasItems && searchButton}
                 />
             }
