@@ -7,6 +7,8 @@ import {
     pressControl,
     renderWithFeeds,
 } from "../dev/testing/feedScreenHelpers";
+import { createSyncServer } from "../dev/syncServer/createSyncServer";
+import { createServerResponder } from "../dev/testing/createSyncHarness";
 import { renderApp } from "../dev/testing/renderApp";
 
 const GAZETTE = { title: "Gazette", category: "News", itemCount: 3 };
@@ -83,6 +85,25 @@ test("the subtitle gives the time since the last refresh", async () => {
     await renderWithFeeds([GAZETTE], { prepare: ({ adapters }) => adapters.clock.advanceTime(6 * 60_000) });
 
     expect(await screen.findByText("Updated 6 min ago")).toBeOnTheScreen();
+});
+
+test("the subtitle says when sync is paused", async () => {
+    const adapters = createFakeAdapters({ config: { appVersion: "1.0.0", syncServerUrl: "https://sync.example" } });
+    adapters.fetch.setDefaultResponse(createServerResponder(createSyncServer({ clock: adapters.clock })));
+
+    await renderApp({
+        adapters,
+        prepare: async ({ services }) => {
+            await services.start();
+            await services.sync.createDataSet();
+            await services.sync.waitUntilIdle();
+            adapters.fetch.setDefaultResponse({ status: 503 });
+            adapters.appState.setState("background");
+            adapters.appState.setState("active");
+        },
+    });
+
+    expect(await screen.findByText("Sync paused")).toBeOnTheScreen();
 });
 
 test("Refresh fetches every feed except the manual ones", async () => {
