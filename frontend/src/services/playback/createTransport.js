@@ -160,7 +160,7 @@ export const createTransport = ({
     };
 
     const handleStatus = ({ status }) => {
-        if (status === "playing") lastProgressTime = clock.getTime();
+        if (status === "playing" && store.getState().status !== "playing") lastProgressTime = clock.getTime();
         store.setState({ status });
     };
 

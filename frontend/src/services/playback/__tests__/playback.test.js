@@ -192,6 +192,16 @@ describe("sleep timer", () => {
         expect(player.getState().isPlaying).toBe(false);
     });
 
+    test("a repeated playing status does not discard listening time", async () => {
+        const { keys, playFor, playback, player, adapters, getState } = await createListeningHarness();
+        await playFor(keys[0], 1);
+        playback.setSleepTimer({ minutes: 1 });
+        adapters.clock.advanceTime(500);
+        player.setBuffering(false);
+        await player.advanceTime(1);
+        expect(getState().sleepTimer).toEqual({ remainingSec: 58.5 });
+    });
+
     test("a cancelled timer does not pause", async () => {
         const { keys, playFor, playback, getState } = await createListeningHarness();
         playback.setSleepTimer({ minutes: 0.1 });
