@@ -28,7 +28,7 @@ test("a timer counts down and can be turned off", async ({ page }) => {
 
 test("playback pauses when the timer expires", async ({ app, page }) => {
     await selectInSheet(page, "5 min");
-    // The shortest preset is too long to wait for, so the running timer is shortened to about one second.
+    // The shortest preset is too long to wait for, so the timer is shortened to about one second.
     await app.evaluate(({ services }) => services.playback.setSleepTimer({ minutes: 0.02 }));
     await expect(getButton(page, "Play")).toBeVisible();
     await expect(getButton(page, "Sleep timer")).toBeVisible();

@@ -77,6 +77,21 @@ test("Player", async ({ app, page }) => {
     await expect(getButton(page, /^Chapters, /)).toBeVisible();
     await app.captureScreen("player");
 
+    // These states are too brief to capture, so they are written to the store.
+    const setPlaybackState = (state) =>
+        app.evaluate(({ services }, fields) => services.playback.store.setState(fields), state);
+    await setPlaybackState({ status: "buffering", silenceRemoval: true, silenceStatus: "preparing" });
+    await app.captureScreen("player-buffering");
+    await setPlaybackState({ status: "paused", silenceStatus: "failed", silenceError: { code: "silence-too-large" } });
+    await app.captureScreen("player-silence-failed");
+
+    await getButton(page, "Show queue").click();
+    await app.captureScreen("player-queue");
+});
+
+test("Player sheets", async ({ app, page }) => {
+    await loadListeningHistory(app);
+    await app.open("/player");
     const sheets = [
         [/^Playback speed/, "player-speed"],
         [/^Chapters, /, "player-chapters"],
@@ -87,9 +102,6 @@ test("Player", async ({ app, page }) => {
         await app.captureScreen(name);
         await selectInSheet(page, "Close");
     }
-
-    await getButton(page, "Show queue").click();
-    await app.captureScreen("player-queue");
 });
 
 test("Player with a long title, its options on, and offline", async ({ app, page, site }) => {

@@ -3,6 +3,7 @@ import { Divider } from "react-native-paper";
 import { INTRO_SKIP_RANGE, SPEED_RANGE } from "../../constants/playback";
 import { useServices } from "../../hooks/AppContext";
 import { useAction } from "../../hooks/useAction";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useSetting } from "../../hooks/useSettings";
 import { formatClockTime } from "../../utils/formatDuration";
 import { AppText } from "../common/AppText";
@@ -24,7 +25,7 @@ const Setting = ({ title, subtitle, children }) => (
     <View className="pl-4">
         <Divider />
         <View className="flex-row flex-wrap items-center justify-between gap-2 py-2.5 pr-4">
-            <View className="min-w-[120px] flex-1">
+            <View className={useIsLargeText() ? "w-full" : "min-w-[120px] flex-1"}>
                 <AppText>{title}</AppText>
                 <AppText variant="secondary" color="textMuted">
                     {subtitle}

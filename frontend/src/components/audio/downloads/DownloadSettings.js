@@ -1,14 +1,10 @@
-import { useServices } from "../../../hooks/AppContext";
-import { useAction } from "../../../hooks/useAction";
-import { useSetting } from "../../../hooks/useSettings";
+import { useSettingState } from "../../../hooks/useSettings";
 import { Card } from "../../common/Card";
 import { SwitchRow } from "../../common/SwitchRow";
 
 const SettingSwitch = ({ name, ...rowProps }) => {
-    const { settings } = useServices();
-    const runAction = useAction();
-    const setValue = (value) => runAction(() => settings.setSetting(name, value));
-    return <SwitchRow value={useSetting(name)} onValueChange={setValue} {...rowProps} />;
+    const [value, setValue] = useSettingState(name);
+    return <SwitchRow value={value} onValueChange={setValue} {...rowProps} />;
 };
 
 export const DownloadSettings = () => (

@@ -56,7 +56,7 @@ export const NowPlaying = ({ item, feed }) => {
             </View>
             <TransportControls item={item} />
             <View className="gap-0.5">
-                <View className="flex-row flex-wrap justify-center gap-x-2">
+                <View className="flex-row flex-wrap justify-center gap-2">
                     <SpeedPill feed={feed} />
                     <SilenceRemovalPill />
                 </View>

@@ -4,6 +4,7 @@ import { SPACING } from "../../../constants/theme";
 import { Card } from "../../common/Card";
 import { SectionHeader } from "../../common/SectionHeader";
 import { EpisodeRow } from "../EpisodeRow";
+import { PlayButton } from "../PlayButton";
 import { QueueSection } from "../QueueSection";
 
 const INITIAL_ENTRY_COUNT = 20;
@@ -18,7 +19,13 @@ export const PlayerQueue = ({ item, onOpen, onOpenMenu }) => {
             <View className="gap-1 px-4">
                 <SectionHeader title="Now playing" />
                 <Card>
-                    <EpisodeRow itemKey={item.key} onOpen={onOpen} onOpenMenu={onOpenMenu} className="py-1" />
+                    <EpisodeRow
+                        itemKey={item.key}
+                        trailing={<PlayButton item={item} className="ml-2" />}
+                        onOpen={onOpen}
+                        onOpenMenu={onOpenMenu}
+                        className="py-1"
+                    />
                 </Card>
             </View>
             <QueueSection scrollRef={scrollRef} initialCount={INITIAL_ENTRY_COUNT} onOpen={onOpen} />

@@ -43,7 +43,11 @@ export const Scrubber = () => {
             />
             <View pointerEvents="none" className="-mt-2 flex-row justify-between gap-2">
                 <TimeText testID="elapsed-time">{elapsedText}</TimeText>
-                {state.status === "buffering" && <TimeText aria-live="polite">Buffering…</TimeText>}
+                {state.status === "buffering" && (
+                    <TimeText aria-live="polite" numberOfLines={1} className="shrink">
+                        Buffering…
+                    </TimeText>
+                )}
                 <TimeText testID="remaining-time">{remainingText ? `−${remainingText}` : "–:––"}</TimeText>
             </View>
         </View>

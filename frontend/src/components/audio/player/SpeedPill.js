@@ -32,7 +32,7 @@ export const SpeedPill = ({ feed }) => {
             <Sheet
                 isVisible={isSheetVisible}
                 title="Playback speed"
-                subtitle={feed?.speed ? `For ${feed.title}` : "For every podcast without its own speed"}
+                subtitle={feed?.speed ? `For ${feed.title}` : "The default for all podcasts"}
                 onClose={() => setIsSheetVisible(false)}
             >
                 <Stepper
