@@ -50,7 +50,7 @@ test("sync status", async ({ app, page, site }) => {
 
     site.setRoute(`${SERVER_URL}/sync/pull`, { status: 503 });
     await pressButton(page, "Sync now");
-    await expect(page.getByText("Sync paused")).toBeVisible();
+    await expect(page.getByRole("heading", { name: "Sync paused" })).toBeVisible();
     await app.captureScreen("sync-paused");
 
     await page.getByRole("switch", { name: "Sync this device" }).click();

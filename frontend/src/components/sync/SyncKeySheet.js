@@ -24,7 +24,7 @@ export const SyncKeySheet = ({ isVisible, syncKey, serverUrl, onClose }) => {
         <Sheet
             isVisible={isVisible}
             title="Your sync key"
-            subtitle="Scan it with your other device's camera, or enter it there in Settings › Sync."
+            subtitle="Scan or enter it on your other device."
             footer={<Button label="Copy key" icon="copy-outline" onPress={copyKey} />}
             onClose={onClose}
         >
