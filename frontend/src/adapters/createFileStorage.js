@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { readDirectoryAsync } from "expo-file-system/legacy";
 
 import { random } from "./random";
 
@@ -40,8 +41,8 @@ export const createFileStorage = (rootDirectory) => {
         deleteFile: async (path) => deleteIfPresent(getFile(path)),
         listFiles: async (path) => {
             const directory = new Directory(rootDirectory, path);
-            const entries = directory.exists ? directory.list() : [];
-            return entries.filter((entry) => entry instanceof File).map((file) => file.name);
+            // `directory.list()` blocks the JavaScript thread and creates a native object for each of thousands of files.
+            return directory.exists ? readDirectoryAsync(directory.uri) : [];
         },
         getSize: (path) => readFile(path, (file) => file.size),
         getUri: (path) => getFile(path).uri,

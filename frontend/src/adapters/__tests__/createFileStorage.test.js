@@ -4,6 +4,11 @@ import { Directory, File, Paths } from "expo-file-system";
 
 import { createFileStorage } from "../createFileStorage";
 
+// jest-expo has an in-memory file system for the main entry point only.
+jest.mock("expo-file-system/legacy", () => ({
+    readDirectoryAsync: async (uri) => new (require("expo-file-system").Directory)(uri).list().map((file) => file.name),
+}));
+
 const createStorage = () => createFileStorage(new Directory(Paths.document, randomUUID()));
 
 afterEach(() => jest.restoreAllMocks());

@@ -12,9 +12,12 @@ export const createFeedRemover = ({ library, credentials, textIndex }) => {
                 items.remove(item.key);
             }
             droppedIds.remove(feedId);
-            if (feed?.hasCredentials) await credentials.setCredentials(feedId, null);
-            feeds.update(feedId, { hasCredentials: false });
             await textIndex.deleteFeedTexts(feedId);
+            await library.flush();
+            // The credentials go last: until the deletion is stored, an interruption brings the feed back.
+            if (!feed?.hasCredentials) return;
+            await credentials.setCredentials(feedId, null);
+            feeds.update(feedId, { hasCredentials: false });
             await library.flush();
         });
 

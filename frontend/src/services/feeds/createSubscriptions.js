@@ -45,7 +45,7 @@ export const createSubscriptions = (dependencies) => {
             });
         } catch (error) {
             // The removal takes effect in memory even if it cannot be written either.
-            await feedRemover.purgeFeed(feed.id).catch(() => {});
+            await Promise.allSettled([feedRemover.purgeFeed(feed.id), credentials.setCredentials(feed.id, null)]);
             if (previousFeed) feeds.put(previousFeed);
             else if (items.getPartition(feed.id).length === 0) feeds.remove(feed.id);
             throw error;
