@@ -105,6 +105,21 @@ test("a swipe gives one haptic impact when it reaches its action", async ({ app,
     await expect.poll(() => app.evaluate(({ adapters }) => adapters.haptics.impactCount)).toBe(1);
 });
 
+test("a swipe keeps an episode in the queue, and Mark as played removes it", async ({ app, page, site }) => {
+    await openFeed({ app, site }, [{ ...createStories(1)[0], audio: getTestEpisode() }]);
+    await app.evaluate(({ services }) => services.queue.addLast(services.library.items.getAll()[0].key));
+    const getQueueLength = () => app.evaluate(({ services }) => services.library.queue.getAll().length);
+
+    await swipeRow(getRow(page, "Story 1"), { dx: 130 });
+    await expect(getRow(page, "Story 1")).toHaveAccessibleName(/Played/);
+    expect(await getQueueLength()).toBe(1);
+
+    await swipeRow(getRow(page, "Story 1"), { dx: 130 });
+    await openRowMenu(getRow(page, "Story 1"));
+    await page.getByRole("button", { name: "Mark as played" }).click();
+    await expect.poll(getQueueLength).toBe(0);
+});
+
 test("a swipe to the left saves the item", async ({ app, page, site }) => {
     await openFeed({ app, site }, createStories(3));
 

@@ -6,11 +6,11 @@ import { useToast } from "./useToast";
 
 /**
  * Returns a stable `getItemActions(item)`, which describes the `read` and `save` toggles of a row as
- * `{ label, shortLabel, icon, onPress }`. Swipes, accessibility actions and the row's menu all use them.
+ * `{ label, shortLabel, icon, onPress, onSwipe }`. Swipes, accessibility actions and the row's menu all use them.
  */
 export const useItemActions = () => {
     const { haptics } = useAdapters();
-    const { itemStates } = useServices();
+    const { itemStates, playback } = useServices();
     const { showUndo } = useToast();
     const runAction = useAction();
 
@@ -19,6 +19,8 @@ export const useItemActions = () => {
             const readState = isEpisode(item) ? "played" : "read";
             const nextReadState = item.read ? `un${readState}` : readState;
 
+            const toggleRead = () => itemStates.setRead([item.key], !item.read);
+            const togglePlayed = () => playback.setPlayed(item.key, !item.read);
             const toggleSaved = async () => {
                 await itemStates.setSaved(item.key, !item.saved);
                 if (!item.saved) return;
@@ -32,7 +34,9 @@ export const useItemActions = () => {
                     label: `Mark as ${nextReadState}`,
                     shortLabel: nextReadState[0].toUpperCase() + nextReadState.slice(1),
                     icon: item.read ? "ellipse-outline" : "checkmark-circle-outline",
-                    onPress: () => runAction(() => itemStates.setRead([item.key], !item.read)),
+                    onPress: () => runAction(isEpisode(item) ? togglePlayed : toggleRead),
+                    // A swipe can be accidental, so it keeps an episode's position, queue entry and download.
+                    onSwipe: () => runAction(toggleRead),
                 },
                 save: {
                     label: item.saved ? "Remove from Saved" : "Save",
@@ -42,9 +46,10 @@ export const useItemActions = () => {
                         haptics.triggerImpact();
                         return runAction(toggleSaved);
                     },
+                    onSwipe: () => runAction(toggleSaved),
                 },
             };
         },
-        [haptics, itemStates, runAction, showUndo],
+        [haptics, itemStates, playback, runAction, showUndo],
     );
 };

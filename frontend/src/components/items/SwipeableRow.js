@@ -41,7 +41,7 @@ const FrontLayer = ({ isSwiping, children }) => (
 );
 
 /**
- * Runs `leftAction` or `rightAction` (`{ shortLabel, icon, onPress }`) when a swipe that reveals it is released beyond
+ * Runs `leftAction` or `rightAction` (`{ shortLabel, icon, onSwipe }`) when a swipe that reveals it is released beyond
  * ACTIVATION_DISTANCE. The row never stays open. `recyclingKey` identifies the content in a recycled cell.
  */
 export const SwipeableRow = ({ recyclingKey, leftAction, rightAction, setScrollEnabled, children }) => {
@@ -66,7 +66,7 @@ export const SwipeableRow = ({ recyclingKey, leftAction, rightAction, setScrollE
     // system cancels, as the back gesture does, never reaches it.
     const releaseSwipe = (_swipeKey, { translateX }) => {
         if (!isSwiping || Math.abs(translateX) <= ACTIVATION_DISTANCE) return;
-        (translateX > 0 ? leftAction : rightAction).onPress();
+        (translateX > 0 ? leftAction : rightAction).onSwipe();
     };
 
     const signalActivation = ({ isActivated }) => isActivated && haptics.triggerImpact();
