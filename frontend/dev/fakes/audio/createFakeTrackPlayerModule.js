@@ -17,6 +17,7 @@ export const createFakeTrackPlayerModule = (emitEvent) => {
             playWhenReady: false,
             position: 0,
             rate: 1,
+            hasWakeLock: false,
         });
 
     const setState = (state, error) => {
@@ -81,6 +82,7 @@ export const createFakeTrackPlayerModule = (emitEvent) => {
         }),
         play: requireSetup(() => setPlayWhenReady(true)),
         pause: requireSetup(() => setPlayWhenReady(false)),
+        acquireWakeLock: requireSetup(() => void (device.hasWakeLock = true)),
         getPlaybackState: requireSetup(() => ({ state: device.state, error: device.error })),
         reset: requireSetup(() => {
             device.track = null;

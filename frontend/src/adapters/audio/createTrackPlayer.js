@@ -32,6 +32,8 @@ const REMOTE_COMMANDS = {
     [Event.RemoteNext]: "next",
     // Android passes on a headset's or steering wheel's Previous key whatever the capabilities are.
     [Event.RemotePrevious]: "skipBack",
+    // Android Auto's Play while no episode is loaded, as when the car has started the app.
+    ...(Platform.OS === "android" && { [Event.PlaybackResume]: "play" }),
 };
 
 const setUpPlayer = async () => {
@@ -123,9 +125,16 @@ export const createTrackPlayer = () => {
         return false;
     };
 
+    const handleEnd = () => {
+        // Android's player releases its wake lock at the end, before the next episode's URL has been resolved.
+        // This lock is patched to expire after 60 s.
+        if (Platform.OS === "android") TrackPlayer.acquireWakeLock();
+        emit({ type: "ended" });
+    };
+
     TrackPlayer.addEventListener(Event.PlaybackState, ({ state, error }) => {
         nativeState = state;
-        if (isLoaded && state === State.Ended) emit({ type: "ended" });
+        if (isLoaded && state === State.Ended) handleEnd();
         else if (isLoaded && state === State.Error) emit({ type: "error", error: createPlayerError(error) });
         else emitStatus();
     });

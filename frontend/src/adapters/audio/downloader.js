@@ -6,6 +6,14 @@ import { createAppError } from "../../utils/createAppError";
 // The database needs room as well, so a download stops before the disk is completely full.
 const MIN_FREE_BYTES = 50 * 1024 * 1024;
 
+// URL.href can contain these, but Android passes the URL to java.net.URI, which rejects them after the host.
+const INVALID_URI_CHARACTER_PATTERN = /[[\\\]^`{|}]|%(?![\da-f]{2})/gi;
+
+const toStrictUri = (url) => {
+    const { origin, pathname, search } = new URL(url);
+    return origin + (pathname + search).replace(INVALID_URI_CHARACTER_PATTERN, encodeURIComponent);
+};
+
 const isDiskFull = () => Paths.availableDiskSpace < MIN_FREE_BYTES;
 
 const createDiskFullError = (resumeData) =>
@@ -39,8 +47,8 @@ const downloadFile = async ({ url, headers, uri, resumeData = null, signal, onPr
         },
     };
     const task = canResume
-        ? DownloadTask.fromSavable({ url, fileUri: uri, isDirectory: false, resumeData }, options)
-        : new DownloadTask(url, file, options);
+        ? DownloadTask.fromSavable({ url: toStrictUri(url), fileUri: uri, isDirectory: false, resumeData }, options)
+        : new DownloadTask(toStrictUri(url), file, options);
     signal.addEventListener("abort", pauseTask);
     try {
         if (await (canResume ? task.resumeAsync() : task.downloadAsync())) return;

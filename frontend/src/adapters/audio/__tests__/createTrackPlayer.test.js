@@ -71,6 +71,16 @@ test.each([
     expect(events).toEqual([{ type: "remote", ...expectedFields }]);
 });
 
+test("Play in the car with no episode loaded is a play command on Android", () => {
+    emitNativeEvent("android-playback-resume", { package: "com.google.android.projection.gearhead" });
+    expect(events).toEqual(Platform.OS === "android" ? [{ type: "remote", command: "play" }] : []);
+});
+
+test("the end of an episode acquires a wake lock on Android", () => {
+    device.setState("ended");
+    expect(device.hasWakeLock).toBe(Platform.OS === "android");
+});
+
 test("a position from before a seek is dropped", async () => {
     await player.seekTo(46);
     emitProgress(61.5);

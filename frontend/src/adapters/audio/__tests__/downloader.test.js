@@ -55,6 +55,14 @@ test("a download sends the headers, reports progress and releases its task", asy
     expect(task.release).toHaveBeenCalled();
 });
 
+test.each([
+    ["https://media.example/a|b[1].mp3?q={x}^100%#t=1", "https://media.example/a%7Cb%5B1%5D.mp3?q=%7Bx%7D%5E100%25"],
+    ["http://[2001:db8::1]:8080/a%20b.mp3?s=a%2Fb&c=d", "http://[2001:db8::1]:8080/a%20b.mp3?s=a%2Fb&c=d"],
+])("%s is requested as %s, which java.net.URI accepts", (url, expectedUrl) => {
+    downloadFile({ url });
+    expect(DownloadTask.mock.lastCall[0]).toBe(expectedUrl);
+});
+
 test("an abort gives resume data, which a later call continues from", async () => {
     const promise = downloadFile();
     controller.abort();
