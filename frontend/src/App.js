@@ -2,8 +2,7 @@ import "../global.css";
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { AppProvider } from "./components/shell/AppProvider";
-
-const routeContext = require.context("../app");
+import { routeContext } from "./routeContext";
 
 // StartupGate hides the splash screen.
 preventAutoHideAsync();
