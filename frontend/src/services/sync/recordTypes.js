@@ -68,9 +68,9 @@ export const ITEM_TYPES = {
         getValue: ({ saved, savedAt }) => ({ saved, savedAt }),
     },
     playbackPosition: {
-        fieldNames: ["playPositionSec"],
+        fieldNames: ["playPositionSec", "lastPlayedAt"],
         isValid: (value) => value.playPositionSec >= 0,
-        getValue: ({ playPositionSec }) => ({ playPositionSec }),
+        getValue: ({ playPositionSec, lastPlayedAt }) => ({ playPositionSec, lastPlayedAt }),
     },
     // Its value is `{ sortIndex }`, or null once the episode has left the queue.
     queueEntry: { fieldNames: [], isValid: (value) => Number.isFinite(value.sortIndex) },

@@ -104,11 +104,11 @@ describe("item states", () => {
             expect(device.getItem("First")).toMatchObject({ read: true, saved: true });
     });
 
-    test("a position arrives", async () => {
+    test("a position arrives, with the time that orders Continue listening", async () => {
         const { phone, tablet, syncDevices } = await createPairedDevices();
-        await phone.editItem("Pilot", { playPositionSec: 95 });
+        await phone.editItem("Pilot", { playPositionSec: 95, lastPlayedAt: 1000 });
         await syncDevices(phone, tablet);
-        expect(tablet.getItem("Pilot").playPositionSec).toBe(95);
+        expect(tablet.getItem("Pilot")).toMatchObject({ playPositionSec: 95, lastPlayedAt: 1000 });
     });
 
     test("episodes that two devices queue both stay queued", async () => {
