@@ -15,16 +15,39 @@ const insertSorted = (sortedFeeds, feed) => {
     sortedFeeds.splice(start, 0, feed);
 };
 
-/** The subscribed feeds in display order. Collation is slow on Hermes, so only a feed that may have moved is compared. */
-export const createFeedStore = ({ library, lifecycle }) =>
-    createDerivedStore([lifecycle.store, library.feeds], ({ feeds: previousFeeds } = { feeds: [] }) => {
-        const feeds = previousFeeds
-            .map((feed) => library.feeds.get(feed.id))
-            .filter((feed, index) => feed?.isSubscribed && hasSameSortKey(feed, previousFeeds[index]));
-        const subscribedFeeds = library.getSubscribedFeeds();
-        if (feeds.length < subscribedFeeds.length) {
-            const unmovedFeeds = new Set(feeds);
-            subscribedFeeds.filter((feed) => !unmovedFeeds.has(feed)).forEach((feed) => insertSorted(feeds, feed));
+/**
+ * The subscribed feeds in display order. A refresh changes every feed in turn and collation is slow on Hermes, so an
+ * update touches only the changed feeds, and compares only those that may have moved.
+ */
+export const createFeedStore = ({ library, lifecycle }) => {
+    const listedFeedsById = new Map();
+    const changedFeedIds = new Set();
+
+    // Loading a table emits no change.
+    const markAllChanged = () => {
+        for (const { id } of [...listedFeedsById.values(), ...library.feeds.getAll()]) changedFeedIds.add(id);
+    };
+    markAllChanged();
+    lifecycle.store.subscribe(markAllChanged);
+    library.feeds.subscribe(({ key }) => changedFeedIds.add(key));
+
+    const applyChange = (feeds, feedId) => {
+        const previous = listedFeedsById.get(feedId);
+        const next = library.feeds.get(feedId);
+        listedFeedsById.delete(feedId);
+        if (next?.isSubscribed) listedFeedsById.set(feedId, next);
+        if (previous && next?.isSubscribed && hasSameSortKey(previous, next)) {
+            feeds[feeds.indexOf(previous)] = next;
+            return;
         }
+        if (previous) feeds.splice(feeds.indexOf(previous), 1);
+        if (next?.isSubscribed) insertSorted(feeds, next);
+    };
+
+    return createDerivedStore([lifecycle.store, library.feeds], (previousState) => {
+        const feeds = previousState?.feeds.slice() ?? [];
+        for (const feedId of changedFeedIds) applyChange(feeds, feedId);
+        changedFeedIds.clear();
         return { feeds };
     });
+};

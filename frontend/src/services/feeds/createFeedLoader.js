@@ -1,4 +1,5 @@
 import { createAppError } from "../../utils/createAppError";
+import { createYielder } from "../../utils/createYielder";
 import { bindLogin } from "./createCredentials";
 import { discoverFeeds } from "./discoverFeeds";
 import { parseFeedAddress } from "./feedUrl";
@@ -22,10 +23,13 @@ export const createFeedLoader = ({ httpClient }) => {
             ...(etag && { "If-None-Match": etag }),
             ...(lastModified && { "If-Modified-Since": lastModified }),
         };
+        const yieldIfDue = createYielder();
         const response = await httpClient.fetchResource({ url, credentials, headers, maxBytes: MAX_FEED_BYTES });
         if (response.isNotModified && !etag && !lastModified) {
             throw createAppError("not-a-feed", "Status 304 to an unconditional request");
         }
+        // Assembling a large body and decoding it are too long for one task.
+        await yieldIfDue();
         return response;
     };
 

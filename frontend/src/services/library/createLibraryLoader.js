@@ -1,5 +1,5 @@
 import { createYielder } from "../../utils/createYielder";
-import { createFeedRecord, NO_VALIDATORS } from "./records";
+import { createFeedRecord, isCountedAsUnread, NO_VALIDATORS } from "./records";
 
 /** The start-up steps that follow the first render: loading items, and repairing what an interruption left. */
 export const createLibraryLoader = ({ library, duplicateIndex, unreadCounts, filters, feedRemover, textIndex }) => {
@@ -19,11 +19,13 @@ export const createLibraryLoader = ({ library, duplicateIndex, unreadCounts, fil
         const pendingItemKeys = [];
         for (const feedId of new Set([...items.getPartitionIds(), ...feeds.getAll().map((feed) => feed.id)])) {
             if (!feeds.get(feedId)) addRecoveryFeed(feedId);
-            items.getPartition(feedId).forEach((item) => {
+            let unreadCount = 0;
+            for (const item of items.getPartition(feedId)) {
                 duplicateIndex.indexItem(item);
+                if (isCountedAsUnread(item)) unreadCount++;
                 if (item.fullTextState === "pending") pendingItemKeys.push(item.key);
-            });
-            unreadCounts.recountFeed(feedId);
+            }
+            unreadCounts.setUnreadCount(feedId, unreadCount);
             await yieldIfDue();
         }
         for (const key of pendingItemKeys) items.update(key, { fullTextState: "none" });

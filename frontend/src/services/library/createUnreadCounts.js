@@ -17,9 +17,6 @@ export const createUnreadCounts = ({ library, duplicateIndex }) => {
         if (difference !== 0) setUnreadCount(feedId, getUnreadCount(feedId) + difference);
     });
 
-    const recountFeed = (feedId) =>
-        setUnreadCount(feedId, library.items.getPartition(feedId).filter(isCountedAsUnread).length);
-
     /** Returns the unread count of the unmuted feeds among `feeds`, counting an article in several feeds once. */
     const getUnreadTotal = (feeds) => {
         const feedIds = new Set(feeds.filter((feed) => !feed.muted).map((feed) => feed.id));
@@ -27,5 +24,5 @@ export const createUnreadCounts = ({ library, duplicateIndex }) => {
         return sum - duplicateIndex.countRedundantUnreadCopies(feedIds);
     };
 
-    return { table, getUnreadCount, getUnreadTotal, recountFeed };
+    return { table, getUnreadCount, getUnreadTotal, setUnreadCount };
 };

@@ -72,11 +72,12 @@ export const createTable = ({ name, keyField, getPartitionId = () => "all" }) =>
 
     /** Adds a stored chunk. The chunks of a partition must arrive in ascending `index` order. */
     const loadChunk = (partitionId, index, records) => {
+        // An interrupted split leaves a record in two chunks. The later chunk has the newer version.
+        const canRepeat = chunksByPartitionId.has(partitionId);
         for (const record of records) {
-            // An interrupted split leaves a record in two chunks. The later chunk has the newer version.
-            const outdatedRecord = recordsByKey.get(record[keyField]);
-            if (outdatedRecord) replaceRecord(outdatedRecord);
-            recordsByKey.set(record[keyField], record);
+            const key = record[keyField];
+            if (canRepeat && recordsByKey.has(key)) replaceRecord(recordsByKey.get(key));
+            recordsByKey.set(key, record);
         }
         addChunk(partitionId, records, index);
     };

@@ -13,7 +13,8 @@ const HTML_TYPE_PATTERN = /html/i;
 export const findValue = (fields, names, readValue, baseUrl) => {
     for (let index = 0; index < names.length; index++) {
         const elements = fields[names[index]];
-        const value = elements && findFirst(elements, readValue, baseUrl);
+        if (elements === undefined) continue;
+        const value = findFirst(elements, readValue, baseUrl);
         if (value) return value;
     }
     return null;
@@ -21,7 +22,8 @@ export const findValue = (fields, names, readValue, baseUrl) => {
 
 /** Returns the first non-empty result of `readValue(element, baseUrl)` over `elements`, or null. */
 export const findFirst = (elements, readValue, baseUrl) => {
-    for (let index = 0; index < elements?.length; index++) {
+    if (elements === undefined) return null;
+    for (let index = 0; index < elements.length; index++) {
         const value = readValue(elements[index], baseUrl);
         if (value) return value;
     }

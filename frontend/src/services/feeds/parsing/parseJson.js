@@ -1,4 +1,4 @@
-import { assertWithinLimits } from "../../xml/limits";
+import { assertWithinLimits, MAX_TEXT_LENGTH } from "../../xml/limits";
 
 const findStringEnd = (text, startIndex) => {
     for (let index = text.indexOf('"', startIndex); index !== -1; index = text.indexOf('"', index + 1)) {
@@ -11,14 +11,14 @@ const findStringEnd = (text, startIndex) => {
 
 /** `JSON.parse` has no limits of its own, and deep nesting exhausts the stack on Hermes. */
 const assertJsonWithinLimits = (text) => {
-    const delimiterPattern = /["[\]{}]/g;
+    const delimiterPattern = /[",[\]{}]/g;
     let depth = 0;
-    let containerCount = 0;
-    while (delimiterPattern.test(text)) {
+    for (let delimiterCount = 1; delimiterPattern.test(text); delimiterCount++) {
         const delimiter = text[delimiterPattern.lastIndex - 1];
         if (delimiter === '"') delimiterPattern.lastIndex = findStringEnd(text, delimiterPattern.lastIndex);
         else if (delimiter === "]" || delimiter === "}") depth--;
-        else assertWithinLimits(++depth, ++containerCount);
+        else if (delimiter !== ",") depth++;
+        assertWithinLimits(depth, delimiterCount);
     }
 };
 
@@ -35,8 +35,8 @@ const parseOrNull = (getText) => {
     }
 };
 
-/** Returns the value in `text`, or null when it is not JSON. */
+/** Returns the value in `text`, or null when it is not JSON. Repairing takes much memory, so long text is not repaired. */
 export const parseJson = (text) => {
     assertJsonWithinLimits(text);
-    return parseOrNull(() => text) ?? parseOrNull(() => repairJson(text));
+    return parseOrNull(() => text) ?? (text.length > MAX_TEXT_LENGTH ? null : parseOrNull(() => repairJson(text)));
 };

@@ -9,11 +9,11 @@ const IMAGE_FIELDS = ["itunes:image", "googleplay:image", "podcast:image", "medi
 const DURATION_FIELDS = ["itunes:duration", "duration", "googleplay:duration", "dc:extent"];
 const NO_ELEMENTS = [];
 
-const readFile = (element, url) => ({
+const readFile = ({ attributes }, url) => ({
     url,
-    type: getAttribute(element, "type") || getAttribute(element, "enc:type") || getAttribute(element, "medium"),
-    byteCount: element.attributes.length ?? element.attributes.filesize ?? element.attributes["enc:length"] ?? "",
-    duration: getAttribute(element, "duration"),
+    type: (attributes.type || attributes["enc:type"] || attributes.medium || "").trim(),
+    byteCount: attributes.length ?? attributes.filesize ?? attributes["enc:length"] ?? "",
+    duration: attributes.duration?.trim() ?? "",
 });
 
 const readFiles = (elements, baseUrl) =>

@@ -1,4 +1,4 @@
-import { mapInSteps } from "../../xml/runSteps";
+import { mapItems } from "./mapItems";
 import { getEnclosureFields, selectAudio, selectImage } from "./media";
 import { parseDate } from "./parseDate";
 import { parseDuration } from "./parseDuration";
@@ -62,7 +62,7 @@ export function* readJsonFeed(text, url) {
     const siteUrl = getUrl(document.home_page_url, url);
     const baseUrl = selectBaseUrl(url, siteUrl);
     const author = getAuthorName(document);
-    const items = yield* mapInSteps(getObjects(document.items), (item) => readItem(item, baseUrl, author));
+    const items = yield* mapItems(getObjects(document.items), text, (item) => readItem(item, baseUrl, author));
     return {
         title: getPlainText(document.title),
         siteUrl,

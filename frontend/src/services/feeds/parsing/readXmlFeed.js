@@ -1,8 +1,8 @@
 import { getAttribute, getLocalName, groupByName } from "../../xml/elements";
 import { parseXml } from "../../xml/parseXml";
-import { mapInSteps } from "../../xml/runSteps";
 import { ATOM_ADAPTER } from "./atomAdapter";
 import { findFirst, findValue, readDate, readPersonName, readPlainText, readUrl, readXmlBase } from "./fields";
+import { mapItems } from "./mapItems";
 import { readBody } from "./readBody";
 import { groupItemFields, readItemMedia } from "./readItemMedia";
 import { selectBaseUrl } from "./resolveUrl";
@@ -63,7 +63,7 @@ export function* readXmlFeed(text, url) {
     // Atom entries inherit the feed's author.
     const defaultAuthor = findFirst(fields["atom:author"], readPersonName);
     const feed = { baseUrl, xmlBase, defaultAuthor };
-    const items = yield* mapInSteps(itemElements, (element) => readItem(element, adapter, feed));
+    const items = yield* mapItems(itemElements, text, (element) => readItem(element, adapter, feed));
     return {
         title,
         siteUrl,

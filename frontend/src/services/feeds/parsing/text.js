@@ -30,13 +30,13 @@ export const convertToPlainText = (rawText) => {
 /** Converts a string that is known to be HTML to one line of plain text. */
 export const convertHtmlToPlainText = (html) => normalizeText(decodeHTML(removeTags(html)));
 
-const convertLineBreaks = (whitespace) => (whitespace.includes("\n", 1) ? "</p><p>" : "<br>");
+const convertLineBreaks = (html) => html.replace(/\n[^\S\n]*\n\s*/g, "</p><p>").replace(/\n\s*/g, "<br>");
 
 /** Converts plain text to HTML with the same paragraphs and line breaks. */
 export const convertTextToHtml = (text) => {
     if (!text) return "";
     const html = escapeHtmlText(text);
-    return `<p>${html.includes("\n") ? html.replace(/\n\s*/g, convertLineBreaks) : html}</p>`;
+    return `<p>${html.includes("\n") ? convertLineBreaks(html) : html}</p>`;
 };
 
 /** Converts a body to HTML. It may be HTML, HTML that was escaped twice, or plain text with entities. */
