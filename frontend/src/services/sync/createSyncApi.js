@@ -62,8 +62,9 @@ export const createSyncApi = ({ adapters, connectivity }, { serverUrl, token, si
             throw createResponseError(result.response, result.error, adapters.clock.getTime());
         } catch (cause) {
             if (cause.isAppError) throw cause;
-            const networkCode = controller.signal.aborted ? "sync-timeout" : "sync-unreachable";
-            const code = cause.name === "SyntaxError" ? "sync-wrong-server" : networkCode;
+            const failureCode = cause.name === "SyntaxError" ? "sync-wrong-server" : "sync-unreachable";
+            // On Android, an abort resolves `text()` with the partial body, so a timeout can be a SyntaxError.
+            const code = controller.signal.aborted ? "sync-timeout" : failureCode;
             throw createAppError(code, `The sync request failed: ${cause.message}`, { cause });
         } finally {
             clearTimeout(timer);
