@@ -1,6 +1,6 @@
 import { cleanLinkUrl } from "../services/content/cleanUrl";
 import { getEpisodeTitle } from "../services/playback/getEpisodeTitle";
-import { useAdapters, useServices } from "./AppContext";
+import { useAdapters } from "./AppContext";
 import { useAction } from "./useAction";
 import { useItemActions } from "./useItemActions";
 import { useIsQueued, usePlayback } from "./usePlayback";
@@ -9,7 +9,6 @@ import { useQueueActions } from "./useQueueActions";
 /** Returns the actions on the episode `item` by name, each `{ label, icon, onPress, isDisabled? }`. Null without `item`. */
 export const useEpisodeActions = (item) => {
     const { sharing } = useAdapters();
-    const { playback } = useServices();
     const runAction = useAction();
     const getItemActions = useItemActions();
     const queueActions = useQueueActions();
@@ -19,7 +18,7 @@ export const useEpisodeActions = (item) => {
 
     // The audio URL is never shared: that of a private feed contains the subscriber's token.
     const shareUrl = cleanLinkUrl(item.link);
-    const saveAction = getItemActions(item).save;
+    const { read: readAction, save: saveAction } = getItemActions(item);
 
     return {
         toggleQueued: {
@@ -37,7 +36,7 @@ export const useEpisodeActions = (item) => {
         togglePlayed: {
             label: item.read ? "Mark unplayed" : "Mark played",
             icon: item.read ? "checkmark-circle" : "checkmark-circle-outline",
-            onPress: () => runAction(() => playback.setPlayed(item.key, !item.read)),
+            onPress: readAction.onPress,
         },
         toggleSaved: {
             label: saveAction.shortLabel,

@@ -5,6 +5,7 @@ import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useFeed, useItem } from "../../hooks/useLibrary";
 import { useDownload, useIsQueued } from "../../hooks/usePlayback";
 import { getEpisodeTitle } from "../../services/playback/getEpisodeTitle";
+import { isPartlyPlayed } from "../../services/playback/isPartlyPlayed";
 import { formatShortDate } from "../../utils/formatDate";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
@@ -12,7 +13,7 @@ import { IconButton } from "../common/IconButton";
 import { ProgressBar } from "../common/ProgressBar";
 import { Touchable } from "../common/Touchable";
 import { EpisodeArtwork } from "./EpisodeArtwork";
-import { describeProgress, isStarted, joinDetails } from "./episodeText";
+import { describeProgress, joinDetails } from "./episodeText";
 import { PlayButton } from "./PlayButton";
 
 const NARROW_WIDTH = 360;
@@ -73,10 +74,10 @@ export const EpisodeRow = memo(function EpisodeRow({
 
     const title = getEpisodeTitle(item);
     const source = hasShowTitle && feed?.title;
-    const dateText = !(source && isStarted(item)) && formatShortDate(item.publishedAt, clock.getTime());
+    const dateText = !(source && isPartlyPlayed(item)) && formatShortDate(item.publishedAt, clock.getTime());
     const rowStatus = status ?? {
         text: joinDetails(dateText, describeProgress(item)),
-        progress: isStarted(item) && item.durationSec ? item.playPositionSec / item.durationSec : null,
+        progress: isPartlyPlayed(item) && item.durationSec ? item.playPositionSec / item.durationSec : null,
     };
     const openMenu = () => onOpenMenu(itemKey);
     const rowActions = [...actions, { label: "More actions", onPress: openMenu }];

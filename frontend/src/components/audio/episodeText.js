@@ -1,3 +1,4 @@
+import { isPartlyPlayed } from "../../services/playback/isPartlyPlayed";
 import { formatDuration } from "../../utils/formatDuration";
 import { formatBytes, formatQuantity } from "../../utils/formatNumber";
 import { getErrorMessage } from "../../utils/getErrorMessage";
@@ -12,15 +13,14 @@ export const joinDetails = (...details) => details.filter(Boolean).join(" · ");
 
 export const formatSpeed = (speed) => `${speed.toFixed(1)}×`;
 
-export const isStarted = (item) => !item.read && item.playPositionSec > 0;
-
-const getTimeLeftSec = (item) => Math.max(0, (item.durationSec ?? 0) - (isStarted(item) ? item.playPositionSec : 0));
+const getTimeLeftSec = (item) =>
+    Math.max(0, (item.durationSec ?? 0) - (isPartlyPlayed(item) ? item.playPositionSec : 0));
 
 /** "38 min", "12 min left" or "Played". Null when the duration is unknown. */
 export const describeProgress = (item) => {
     if (item.read) return "Played";
     if (!item.durationSec) return null;
-    return isStarted(item) ? `${formatDuration(getTimeLeftSec(item))} left` : formatDuration(item.durationSec);
+    return isPartlyPlayed(item) ? `${formatDuration(getTimeLeftSec(item))} left` : formatDuration(item.durationSec);
 };
 
 /** "3 episodes · 1 h 5 min left". */

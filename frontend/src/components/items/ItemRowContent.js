@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from "react-native";
 import { TEXT_VARIANTS } from "../../constants/theme";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { isEpisode } from "../../services/library/records";
-import { isStarted } from "../audio/episodeText";
+import { isPartlyPlayed } from "../../services/playback/isPartlyPlayed";
 import { AppText } from "../common/AppText";
 import { Artwork } from "../common/Artwork";
 import { Icon } from "../common/Icon";
@@ -100,7 +100,7 @@ const EpisodeBody = ({ item, feed, texts, query }) => {
                     <AppText variant="secondary" color="textMuted" isTabular>
                         {texts.progress}
                     </AppText>
-                    {isStarted(item) && item.durationSec > 0 && (
+                    {isPartlyPlayed(item) && item.durationSec > 0 && (
                         <ProgressBar
                             progress={item.playPositionSec / item.durationSec}
                             height={3}

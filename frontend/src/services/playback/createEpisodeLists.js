@@ -1,8 +1,7 @@
 import { compareNewestFirst, isEpisode, isFiltered } from "../library/records";
+import { isPartlyPlayed } from "./isPartlyPlayed";
 
 const getLastPlayedTime = (item) => item.lastPlayedAt ?? item.publishedAt;
-
-const isPartlyPlayed = (item) => !item.read && item.playPositionSec > 0;
 
 /** The lists of the Podcasts tab. Each feed's share is cached, so a change costs one pass over that feed. */
 export const createEpisodeLists = ({ library, lifecycle }) => {

@@ -2,6 +2,7 @@ import { SKIP_BACK_SEC, SKIP_FORWARD_SEC } from "../../constants/playback";
 import { createAppError } from "../../utils/createAppError";
 import { isEpisode } from "../library/records";
 import { isActiveStatus } from "./createPlaybackStore";
+import { isPartlyPlayed } from "./isPartlyPlayed";
 
 const END_WINDOW_SEC = 30;
 const SHORT_EPISODE_SEC = 120;
@@ -30,7 +31,7 @@ export const createPlayback = (services) => {
     };
 
     const getStartPositionSec = (item) => {
-        if (!item.read && item.playPositionSec > 0) return item.playPositionSec;
+        if (isPartlyPlayed(item)) return item.playPositionSec;
         const introSkipSec = library.feeds.get(item.feedId)?.introSkipSec ?? 0;
         // The skip must not swallow a trailer that is little longer than the intro.
         return item.durationSec > 0 && introSkipSec >= item.durationSec - END_WINDOW_SEC ? 0 : introSkipSec;

@@ -6,13 +6,14 @@ import { useTransportControls } from "../../../hooks/useTransportControls";
 import { isEpisode } from "../../../services/library/records";
 import { isActiveStatus } from "../../../services/playback/createPlaybackStore";
 import { getEpisodeTitle } from "../../../services/playback/getEpisodeTitle";
+import { isPartlyPlayed } from "../../../services/playback/isPartlyPlayed";
 import { Button } from "../../common/Button";
 import { IconButton } from "../../common/IconButton";
 import { SectionHeader } from "../../common/SectionHeader";
 import { NotesView } from "../../reader/NotesView";
 import { CoverScreen } from "../CoverScreen";
 import { getArtworkUrl } from "../EpisodeArtwork";
-import { describeProgress, isStarted, joinDetails } from "../episodeText";
+import { describeProgress, joinDetails } from "../episodeText";
 import { PlaybackErrorBanner } from "../PlaybackErrorBanner";
 import { UnavailableScreen } from "../UnavailableScreen";
 import { EpisodeActions } from "./EpisodeActions";
@@ -23,7 +24,7 @@ const MainButton = ({ item }) => {
     const status = useEpisodeStatus(item.key);
     const { togglePlayback } = useTransportControls();
     const isActive = isActiveStatus(status);
-    const playLabel = isStarted(item) ? joinDetails("Resume", describeProgress(item)) : "Play";
+    const playLabel = isPartlyPlayed(item) ? joinDetails("Resume", describeProgress(item)) : "Play";
 
     return (
         <Button

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { memo } from "react";
 import { View } from "react-native";
 import { RADII, SPACING } from "../../../constants/theme";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useUnreadCount } from "../../../hooks/useLibrary";
 import { AppText } from "../../common/AppText";
 import { Artwork } from "../../common/Artwork";
@@ -9,13 +10,14 @@ import { CountBadge } from "../../common/CountBadge";
 import { SectionHeader } from "../../common/SectionHeader";
 import { Touchable } from "../../common/Touchable";
 
-const MIN_COLUMN_COUNT = 3;
+const PHONE_COLUMN_COUNT = 3;
+const LARGE_TEXT_COLUMN_COUNT = 2;
 const MIN_WIDE_TILE_SIZE = 124;
 const COLUMN_GAP = 12;
 
-const getTileSize = (contentWidth) => {
+const getTileSize = (contentWidth, minColumnCount) => {
     const gridWidth = contentWidth - 2 * SPACING.gutter + COLUMN_GAP;
-    const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / (MIN_WIDE_TILE_SIZE + COLUMN_GAP)));
+    const columnCount = Math.max(minColumnCount, Math.floor(gridWidth / (MIN_WIDE_TILE_SIZE + COLUMN_GAP)));
     return Math.floor(gridWidth / columnCount - COLUMN_GAP);
 };
 
@@ -43,13 +45,17 @@ const ShowTile = memo(function ShowTile({ feed, size }) {
     );
 });
 
-export const ShowGrid = ({ feeds, contentWidth }) => (
-    <View className="gap-2 px-4">
-        <SectionHeader title="Shows" />
-        <View className="flex-row flex-wrap" style={{ columnGap: COLUMN_GAP, rowGap: SPACING.md }}>
-            {feeds.map((feed) => (
-                <ShowTile key={feed.id} feed={feed} size={getTileSize(contentWidth)} />
-            ))}
+export const ShowGrid = ({ feeds, contentWidth }) => {
+    const tileSize = getTileSize(contentWidth, useIsLargeText() ? LARGE_TEXT_COLUMN_COUNT : PHONE_COLUMN_COUNT);
+
+    return (
+        <View className="gap-2 px-4">
+            <SectionHeader title="Shows" />
+            <View className="flex-row flex-wrap" style={{ columnGap: COLUMN_GAP, rowGap: SPACING.md }}>
+                {feeds.map((feed) => (
+                    <ShowTile key={feed.id} feed={feed} size={tileSize} />
+                ))}
+            </View>
         </View>
-    </View>
-);
+    );
+};

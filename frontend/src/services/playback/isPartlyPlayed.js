@@ -1,0 +1,1 @@
+export const isPartlyPlayed = (item) => !item.read && item.playPositionSec > 0;
