@@ -1,5 +1,5 @@
-import { createAppError } from "../../utils/createAppError";
-import { createYielder } from "../../utils/createYielder";
+import { assertFileSize } from "../../utils/assertFileSize";
+import { runSteps } from "../xml/runSteps";
 import { resolveSafeUrl } from "./cleanUrl";
 import { decodeText } from "./decodeText";
 import { assembleArticle } from "./extraction/assembleArticle";
@@ -14,31 +14,28 @@ import { sanitizeTree } from "./html/sanitizeTree";
 
 export const MAX_PAGE_BYTES = 10 * 1024 * 1024;
 
-/**
- * Extracts the article of a web page as sanitized HTML, without its headline. Returns null when the page holds no
- * article, as on a paywall or consent page. Throws "too-large" or "too-deep" past the limits. The result is
- * `{ html, trackerCount }`; `trackerCount` counts the trackers removed from the article, as in `sanitizeHtml`.
- */
-export const extractArticle = async ({ bytes, url, contentType }) => {
-    if (bytes.length > MAX_PAGE_BYTES) {
-        throw createAppError("too-large", `Page size ${bytes.length} exceeds ${MAX_PAGE_BYTES} bytes`, {
-            limitBytes: MAX_PAGE_BYTES,
-        });
-    }
-    const yieldIfDue = createYielder();
+function* readArticle(bytes, url, contentType) {
+    assertFileSize(bytes.length, MAX_PAGE_BYTES);
     const html = decodeText(bytes, contentType);
-    const { nodes, titles, baseHref } = measurePage(await parseHtmlPage(html, yieldIfDue), url);
-    await yieldIfDue();
+    yield;
+    const { nodes, titles, baseHref } = yield* measurePage(yield* parseHtmlPage(html), url);
     const scoreTitle = createTitleScorer(titles);
     const headline = findHeadline(nodes, scoreTitle);
-    const article = findArticleNode(nodes, headline);
+    yield;
+    const article = yield* findArticleNode(nodes, headline);
     if (article === null) return null;
-    await yieldIfDue();
-    const text = cleanArticle(article, headline, scoreTitle);
+    const text = yield* cleanArticle({ article, nodes, headline, scoreTitle });
     if (text === "" || isAccessNotice({ text, article, nodes, html })) return null;
-    await yieldIfDue();
+    yield;
     const baseUrl = resolveSafeUrl(baseHref, url) ?? url;
     const leadNodes = findLeadNodes({ nodes, headline, article, text });
     const sanitized = sanitizeTree(assembleArticle([...leadNodes, article]), baseUrl);
     return { html: sanitized.html, trackerCount: sanitized.trackerCount };
-};
+}
+
+/**
+ * Extracts the article of a web page as sanitized HTML, without its headline, yielding to the event loop on large
+ * input. The result is `{ html, trackerCount }`, as in `sanitizeHtml`, or null when the page holds no article, as on a
+ * paywall or consent page. Rejects with the code "too-large" or "too-deep".
+ */
+export const extractArticle = ({ bytes, url, contentType }) => runSteps(readArticle(bytes, url, contentType));

@@ -4,7 +4,8 @@ import { NON_TEXT_TAGS } from "./html/tags";
 import { collapseWhiteSpace, getVisibleText, isHidden } from "./html/tree";
 
 const findThumbnailUrl = (element, baseUrl) => {
-    for (const child of element.children) {
+    for (let index = 0; index < element.children.length; index++) {
+        const child = element.children[index];
         if (typeof child === "string") continue;
         let url = null;
         if (isImage(child)) {

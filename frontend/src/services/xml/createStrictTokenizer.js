@@ -3,7 +3,7 @@ import EasySax from "easysax";
 /** The library does not report unquoted values or quotes inside a value; it misreads them. */
 const WELL_FORMED_TAG_PATTERN = /^<\S+(?:\s+[\w:.-]+\s*=\s*(?:"[^"]*"|'[^']*'))+\s*\/?>$/;
 /** The library rescans an unfinished token with each chunk, which takes quadratic time on a very long token. */
-const MAX_CHUNKS_PER_TOKEN = 64;
+const MAX_CHUNKS_PER_TOKEN = 16;
 
 /** Tokenizes well-formed XML into `builder`. It is several times as fast as the tolerant tokenizer without a JIT. */
 export const createStrictTokenizer = (builder) => {

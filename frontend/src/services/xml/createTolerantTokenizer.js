@@ -1,6 +1,7 @@
 import { Tokenizer } from "htmlparser2";
 
 import { VOID_HTML_ELEMENTS } from "./elements";
+import { assertWithinLimits } from "./limits";
 
 /** Feed elements that are empty by definition, so a missing end tag must not make them contain their siblings. */
 const EMPTY_FEED_ELEMENTS = new Set(["enclosure", "media:thumbnail", "cloud"]);
@@ -49,6 +50,8 @@ const createTagBalancer = (builder) => {
 export const createTolerantTokenizer = (builder, xml) => {
     const { openTag, closeTag } = createTagBalancer(builder);
     const readName = (start, end) => xml.slice(start, end).toLowerCase();
+    // Ignored attributes and stray end tags never reach the builder, so attributes and end tags are counted here.
+    let tokenCount = 0;
     let tagName, attributes, attributeCount, attributeName, attributeValue;
     const tokenizer = new Tokenizer(
         { xmlMode: true, decodeEntities: false },
@@ -66,11 +69,15 @@ export const createTolerantTokenizer = (builder, xml) => {
                 attributeValue += xml.slice(start, end);
             },
             onattribend: () => {
+                assertWithinLimits(0, ++tokenCount);
                 if (++attributeCount <= MAX_ATTRIBUTES_PER_TAG) attributes[attributeName] ??= attributeValue;
             },
             onopentagend: () => openTag(tagName, attributes, false),
             onselfclosingtag: () => openTag(tagName, attributes, true),
-            onclosetag: (start, end) => closeTag(readName(start, end)),
+            onclosetag: (start, end) => {
+                assertWithinLimits(0, ++tokenCount);
+                closeTag(readName(start, end));
+            },
             ontext: (start, end) => builder.addText(xml.slice(start, end)),
             oncdata: (start, end, endOffset) => builder.addCdata(xml.slice(start, end - endOffset)),
             oncomment: ignoreToken,

@@ -1,22 +1,12 @@
+import { MAX_DEPTH, throwTooDeep, throwTooManyElements } from "../../utils/markupLimits";
 import { escapeHtmlText } from "../content/escapeHtml";
 import { decodeEntities } from "./elements";
-import { assertWithinLimits } from "./limits";
+import { MAX_ELEMENT_COUNT } from "./limits";
 import { createDocumentScope, extendNamespaceScope, resolveElementName } from "./namespaces";
 
 // Most elements have no attributes and no child elements, so they share these values.
 const NO_ATTRIBUTES = Object.freeze({});
 const NO_CHILDREN = Object.freeze([]);
-
-/** Changes the names in `attributes` to lower case, and returns the namespace declarations among them as text. */
-const normalizeAttributes = (attributes) => {
-    let declarations = "";
-    for (const rawName in attributes) {
-        const name = rawName.toLowerCase();
-        if (name !== rawName) attributes[name] = attributes[rawName];
-        if (name.startsWith("xmlns")) declarations += ` ${name}=${attributes[name]}`;
-    }
-    return declarations;
-};
 
 /**
  * Builds the first root element from balanced tokenizer events. An element has:
@@ -33,14 +23,24 @@ export const createTreeBuilder = () => {
     let depth = 0;
     let elementCount = 0;
 
+    /** Changes the names in `attributes` to lower case, and returns the scope that their declarations open. */
+    const readAttributes = (tagName, attributes) => {
+        let declarations = "";
+        for (const rawName in attributes) {
+            elementCount++;
+            const name = rawName.toLowerCase();
+            if (name !== rawName) attributes[name] = attributes[rawName];
+            if (name.startsWith("xmlns")) declarations += ` ${name}=${attributes[name]}`;
+        }
+        if (declarations === "" && depth > 0) return current.scope;
+        return extendNamespaceScope(current.scope, tagName, attributes, declarations);
+    };
+
     const openElement = (tagName, attributes = NO_ATTRIBUTES) => {
-        assertWithinLimits(++depth, ++elementCount);
         const parent = current;
-        const declarations = attributes === NO_ATTRIBUTES ? "" : normalizeAttributes(attributes);
-        const scope =
-            declarations || depth === 1
-                ? extendNamespaceScope(parent.scope, tagName, attributes, declarations)
-                : parent.scope;
+        const scope = attributes === NO_ATTRIBUTES && depth > 0 ? parent.scope : readAttributes(tagName, attributes);
+        if (++depth > MAX_DEPTH) throwTooDeep();
+        if (++elementCount > MAX_ELEMENT_COUNT) throwTooManyElements(MAX_ELEMENT_COUNT);
         current = {
             name: scope.names.get(tagName) ?? resolveElementName(scope, tagName),
             attributes,
@@ -69,16 +69,24 @@ export const createTreeBuilder = () => {
         closeElement();
     };
 
+    /** Each joined part takes memory until the text is read, so it counts as an element. */
+    const joinText = (start, end) => {
+        if (++elementCount > MAX_ELEMENT_COUNT) throwTooManyElements(MAX_ELEMENT_COUNT);
+        return start + end;
+    };
+
     const addText = (text) => {
-        if (previousSibling) previousSibling.tail += text;
-        else current.text += current.isTextDecoded ? decodeEntities(text) : text;
+        if (previousSibling) previousSibling.tail = previousSibling.tail ? joinText(previousSibling.tail, text) : text;
+        else if (current.isTextDecoded) current.text = joinText(current.text, decodeEntities(text));
+        else current.text = current.text ? joinText(current.text, text) : text;
     };
 
     const addCdata = (cdata) => {
         // Beside inline markup, CDATA holds text in XHTML and more markup everywhere else.
         if (current.name.startsWith("xhtml:")) return addText(escapeHtmlText(cdata));
         if (previousSibling) return addText(cdata);
-        current.text = (current.isTextDecoded ? current.text : decodeEntities(current.text).trimStart()) + cdata;
+        const start = current.isTextDecoded ? current.text : current.text && decodeEntities(current.text).trimStart();
+        current.text = start ? joinText(start, cdata) : cdata;
         current.isTextDecoded = true;
     };
 

@@ -11,9 +11,18 @@ const unescapeTags = (text) =>
         .replace(/&gt;/g, ">")
         .replace(/&quot;/g, '"');
 
+/** Most titles and URLs hold no entity but "&amp;", or only a bare "&" before a space. */
+const hasOnlyAmpersands = (text) => {
+    for (let index = text.indexOf("&"); index !== -1; index = text.indexOf("&", index + 1)) {
+        if (text[index + 1] !== " " && !text.startsWith("&amp;", index)) return false;
+    }
+    return true;
+};
+
 /** Decodes XML and HTML entities. Only those that end in ";" are decoded, so "&copy=2" in a URL is kept. */
 export const decodeEntities = (text) => {
     if (!text.includes("&")) return text;
+    if (hasOnlyAmpersands(text)) return text.replace(/&amp;/g, "&");
     return decodeHTML(text.includes("&lt;") ? unescapeTags(text) : text, DecodingMode.Strict);
 };
 
@@ -34,9 +43,12 @@ export const findDescendants = (element, name, matches = []) => {
     return matches;
 };
 
+/** Objects without any prototype are hash tables, which are slow to fill. Objects with this one inherit nothing too. */
+const EMPTY_PROTOTYPE = Object.create(null);
+
 /** Returns `elements` by name, as arrays in document order. */
 export const groupByName = (elements) => {
-    const groups = Object.create(null);
+    const groups = Object.create(EMPTY_PROTOTYPE);
     for (let index = 0; index < elements.length; index++) {
         const element = elements[index];
         const group = groups[element.name];
@@ -70,6 +82,8 @@ const serializeElement = (element) => {
     const name = getLocalName(element);
     let attributes = "";
     for (const attributeName in element.attributes) {
+        // The builder has added a lower-case copy of each other name.
+        if (attributeName !== attributeName.toLowerCase()) continue;
         attributes += ` ${attributeName}="${element.attributes[attributeName].replaceAll('"', "&quot;")}"`;
     }
     const endTag = element.isEndTagMissing || VOID_HTML_ELEMENTS.has(name) ? "" : `</${name}>`;

@@ -12,9 +12,10 @@ export function* escapeStrayBrackets(xml) {
     const parts = [];
     let partStart = 0;
     for (let matchCount = 1, match; (match = pattern.exec(xml)); matchCount++) {
+        // Each match would have been a token, so the limit on elements bounds their number.
+        assertWithinLimits(0, matchCount);
         if (match[0] === "<") {
-            // Each stray bracket would have been an element, so the same limit bounds their number.
-            assertWithinLimits(0, parts.push(xml.slice(partStart, match.index)));
+            parts.push(xml.slice(partStart, match.index));
             partStart = pattern.lastIndex;
         } else {
             const closingIndex = xml.indexOf(CLOSING_BY_OPENING[match[0]], pattern.lastIndex);

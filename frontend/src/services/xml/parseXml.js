@@ -5,10 +5,13 @@ import { escapeStrayBrackets } from "./escapeStrayBrackets";
 
 const CHUNK_LENGTH = 32 * 1024;
 
-/** Ends the chunk with a tag where possible, which leaves nothing for the tokenizer to buffer. */
+/** Ends the chunk with a CDATA section or a tag where possible, which leaves nothing for the tokenizer to buffer. */
 const readChunk = (xml, startIndex) => {
     const chunk = xml.slice(startIndex, startIndex + CHUNK_LENGTH);
-    return chunk.slice(0, chunk.lastIndexOf(">") + 1) || chunk;
+    if (chunk.length < CHUNK_LENGTH) return chunk;
+    const terminator = chunk.includes("]]>") ? "]]>" : ">";
+    const terminatorIndex = chunk.lastIndexOf(terminator);
+    return terminatorIndex === -1 ? chunk : chunk.slice(0, terminatorIndex + terminator.length);
 };
 
 function* buildTree(xml, createTokenizer) {

@@ -2,12 +2,12 @@ import { createYielder } from "../../utils/createYielder";
 
 const VALUES_PER_STEP = 16;
 
-/** Like `values.map(transform)`, as a generator that pauses after every few values. */
-export function* mapInSteps(values, transform) {
+/** Like `values.map(transform)`, as a generator that pauses after every `valuesPerStep` values. */
+export function* mapInSteps(values, transform, valuesPerStep = VALUES_PER_STEP) {
     const results = [];
     for (let index = 0; index < values.length; index++) {
-        results.push(transform(values[index]));
-        if ((index + 1) % VALUES_PER_STEP === 0) yield;
+        results.push(transform(values[index], index));
+        if ((index + 1) % valuesPerStep === 0) yield;
     }
     return results;
 }

@@ -1,8 +1,8 @@
 import { createAppError } from "../createAppError";
 
 test("an app error carries its code and details", () => {
-    expect(createAppError("too-large", "Too large", { limitBytes: 5 })).toMatchObject({
+    expect(createAppError("too-large", "Too large", { maxBytes: 5 })).toMatchObject({
         code: "too-large",
-        limitBytes: 5,
+        maxBytes: 5,
     });
 });

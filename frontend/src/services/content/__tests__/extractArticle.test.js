@@ -1,4 +1,5 @@
 import { extractArticle, MAX_PAGE_BYTES } from "../extractArticle";
+import { MAX_HTML_ELEMENT_COUNT } from "../html/parseHtml";
 import { summarizeHtml } from "../summarizeHtml";
 
 const PAGE_URL = "https://example.com/2027/kiln";
@@ -42,6 +43,22 @@ describe("finding the body", () => {
         ["a misleading wrapper class", `${HEADLINE}<div><span class="meta_field">${OPENING}${CLOSING}</span></div>`],
         ["a long menu", `<nav>${TEASER_LINK.repeat(20)}</nav>${createArticle()}`],
         ["a menu without its end tag", `<div><nav>${TEASER_LINK}</div>${createArticle()}<nav>${TEASER_LINK}</nav>`],
+        [
+            "an end tag in a script inside a menu",
+            `<nav>${TEASER_LINK.repeat(9)}<script>a("</nav><p>${createSentence("S")}")</script></nav>${OPENING}${CLOSING}`,
+        ],
+        [
+            "an end tag in an attribute inside a menu",
+            `<nav>${TEASER_LINK.repeat(9)}<a title="</nav>">Home</a></nav>${OPENING}${CLOSING}`,
+        ],
+        [
+            "a menu that only a later script closes",
+            `<div><nav>Home</div>${createArticle()}<script>a("</nav>")</script>`,
+        ],
+        [
+            "sections that share a misleading class",
+            `${HEADLINE}<div><div class="page-rail">${OPENING}</div><div class="page-rail">${CLOSING}</div></div>`,
+        ],
         ["a form around the page", `<form>${createArticle()}</form>`],
         ["a layout table", `<table><tr><td>${TEASER_LINK}<td>${OPENING}${CLOSING}</table>`],
         ["a body hidden until a script runs", `<div hidden>${createArticle()}</div>`],
@@ -58,6 +75,28 @@ describe("finding the body", () => {
         const lead = `<p class="standfirst">${createSentence("This short summary")}</p><figure><img src="/lead.jpg"></figure>`;
         const { html } = await extractPage(`<header>${HEADLINE}${lead}</header><div>${OPENING}${CLOSING}</div>`);
         expect(html).toMatch(/This short summary.*example\.com\/lead\.jpg.*Opening 0/);
+    });
+
+    test.each([
+        '<figure><img src="/lead.jpg"><figcaption>The arch</figcaption></figure>',
+        '<div><div><img src="/lead.jpg"></div><p class="caption">The arch<span class="credit">Agency</span></p></div>',
+    ])("keeps the lead image and its caption from %s", async (lead) => {
+        const { html } = await extractPage(`<header>${HEADLINE}${lead}</header><div>${OPENING}${CLOSING}</div>`);
+        expect(html).toContain(
+            '<figure><img src="https://example.com/lead.jpg"><figcaption>The arch</figcaption></figure>',
+        );
+    });
+
+    test("keeps the headings and images of a page builder's widgets", async () => {
+        const widgets = [OPENING, "<h2>Firing</h2>", '<img src="/arch.jpg">', CLOSING].map(
+            (content, index) => `<div class="builder-widget builder-${index}">${content}</div>`,
+        );
+        const { html } = await extractPage(`${HEADLINE}<div>${widgets.join("")}</div>`);
+        expect(html).toMatch(/Opening 0.*Firing.*arch\.jpg.*Closing 2/);
+    });
+
+    test("decodes the entities of a paragraph that spans many chunks", async () => {
+        expect(await extractText(`<p>${"&eacute;".repeat(10_000)}</p>`)).toBe("é".repeat(10_000));
     });
 });
 
@@ -161,10 +200,24 @@ describe("pages without an article", () => {
             "a teaser marked as paid",
             `<script type="application/ld+json">{"isAccessibleForFree": false}</script>${teaser}`,
         ],
+        ["a teaser beside a paywall dialog", `${teaser}<div role="dialog"><p>Already a subscriber? Log in</p></div>`],
+        [
+            "a picture with only comments",
+            `<div>${HEADLINE}<img src="/a.jpg"></div><div class="comments">${createParagraph("C")}</div>`,
+        ],
         ["a consent page", `<h1>Before you continue</h1><div>${`<p>${consentText}</p>`.repeat(12)}</div>`],
         ["a browser check", "<p>Please enable JavaScript and disable any ad blocker to view this page.</p>"],
     ])("gives null for %s", async (_, html) => {
         expect(await extractPage(html)).toBeNull();
+    });
+
+    test.each([
+        "<p>The studio cut its prices to keep its subscribers.</p>",
+        "<p>The town is already a member of the guild, whose kiln is for members only.</p>",
+        '<div class="comments"><p>Log in to read the comments.</p></div>',
+        "<div hidden><p>Subscribe to continue reading</p></div>",
+    ])("extracts a short article that contains %s", async (content) => {
+        expect(await extractText(`<article>${HEADLINE}${OPENING}${content}</article>`)).toContain("Opening 2");
     });
 
     test("extracts a complete article that is marked as paid", async () => {
@@ -176,12 +229,19 @@ describe("limits", () => {
     test("refuses a page over 10 MB", async () => {
         await expect(extractBytes(new Uint8Array(MAX_PAGE_BYTES + 1))).rejects.toMatchObject({
             code: "too-large",
-            limitBytes: 10 * 1024 * 1024,
+            maxBytes: 10 * 1024 * 1024,
         });
     });
 
     test("refuses 513 levels of nesting", async () => {
-        await expect(extractPage("<div>".repeat(513))).rejects.toMatchObject({ code: "too-deep", limitDepth: 512 });
+        await expect(extractPage("<div>".repeat(513))).rejects.toMatchObject({ code: "too-deep", maxDepth: 512 });
+    });
+
+    test.each([
+        ["elements", "<br>".repeat(MAX_HTML_ELEMENT_COUNT)],
+        ["attributes", `<p${" a".repeat(MAX_HTML_ELEMENT_COUNT)}>`],
+    ])("refuses too many %s", async (_, html) => {
+        await expect(extractPage(html)).rejects.toMatchObject({ code: "too-large", maxElementCount: 200_000 });
     });
 
     test("accepts 512 levels of nesting", async () => {

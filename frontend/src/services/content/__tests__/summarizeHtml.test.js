@@ -1,3 +1,4 @@
+import { MAX_HTML_ELEMENT_COUNT } from "../html/parseHtml";
 import { summarizeHtml } from "../summarizeHtml";
 
 const BASE_URL = "https://example.com/post/";
@@ -27,4 +28,8 @@ test("picks the first image that is not a tracker or an icon", () => {
 
 test("gives no image for text alone", () => {
     expect(summarizeHtml("<p>Text</p>", BASE_URL).imageUrl).toBeNull();
+});
+
+test("drops the content past the limit on elements", () => {
+    expect(summarizeHtml(`Start${"<wbr>".repeat(MAX_HTML_ELEMENT_COUNT)}End`, BASE_URL).text).toBe("Start");
 });

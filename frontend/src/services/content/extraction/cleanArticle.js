@@ -3,8 +3,7 @@ import { createNameSet } from "../html/tags";
 import { findElements, getVisibleText } from "../html/tree";
 import { collectLines } from "./collectLines";
 import { markBoilerplate } from "./markBoilerplate";
-import { Hint } from "./markupRules";
-import { isMeasured } from "./measurePage";
+import { isCaptionNode, isMeasured, isSmallSubtree } from "./measurePage";
 import { removeBoilerplateLines } from "./removeBoilerplateLines";
 import { APPEAL_PATTERN } from "./wordingRules";
 
@@ -23,12 +22,13 @@ const markDecorations = (article) => {
     for (const image of decorations) image.isRemoved = true;
 };
 
-const isCaptionNode = (node) => node.hint === Hint.CAPTION && node.mediaCount === 0;
-
 /** Marks figures whose caption is a linked request, such as an advert for a subscription. */
 const markAdverts = (article) => {
     const isAppeal = (node) =>
-        isCaptionNode(node) && node.linkLength > node.textLength / 2 && APPEAL_PATTERN.test(getVisibleText(node));
+        isCaptionNode(node) &&
+        isSmallSubtree(node) &&
+        node.linkLength > node.textLength / 2 &&
+        APPEAL_PATTERN.test(getVisibleText(node));
     for (const figure of findElements(article, (element) => element.name === "figure")) {
         if (figure.children.some(isAppeal)) figure.isRemoved = true;
     }
@@ -36,7 +36,7 @@ const markAdverts = (article) => {
 
 /** A paragraph that wraps an image and its caption, which cannot be a <figcaption> inside a <p>. */
 const isFigureParagraph = (node) =>
-    node.name === "p" && node.mediaCount > 0 && findElements(node, isCaptionNode).length > 0;
+    node.name === "p" && node.mediaCount > 0 && isSmallSubtree(node) && findElements(node, isCaptionNode).length > 0;
 
 /** Drops the nodes marked as removed, and gives captions and paragraphs the elements that the reader styles. */
 const applyMarks = (node, isInTextBlock) => {
@@ -53,12 +53,14 @@ const applyMarks = (node, isInTextBlock) => {
     }
 };
 
-/** Removes everything but content from `article`, in place, and returns the text that is left. */
-export const cleanArticle = (article, headline, scoreTitle) => {
-    markBoilerplate(article);
+/** Removes everything but content from `article`, in place, and returns the remaining text. This generator pauses. */
+export function* cleanArticle({ article, nodes, headline, scoreTitle }) {
+    yield* markBoilerplate(article, nodes);
     markDecorations(article);
     markAdverts(article);
-    const lines = removeBoilerplateLines(collectLines(article), headline, scoreTitle);
+    yield;
+    const lines = yield* removeBoilerplateLines(yield* collectLines(article), headline, scoreTitle);
+    yield;
     applyMarks(article, false);
     return lines.map((line) => line.text).join(" ");
-};
+}

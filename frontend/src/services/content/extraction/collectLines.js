@@ -1,7 +1,7 @@
+import { mapInSteps } from "../../xml/runSteps";
 import { createNameSet, HEADING_TAGS } from "../html/tags";
 import { collapseWhiteSpace } from "../html/tree";
-import { Hint } from "./markupRules";
-import { isMeasured } from "./measurePage";
+import { isCaptionNode, isMeasured } from "./measurePage";
 
 const KINDS_BY_TAG = new Map([
     ...[...HEADING_TAGS].map((tag) => [tag, "heading"]),
@@ -17,7 +17,7 @@ const MAX_DATA_CELL_LENGTH = 300;
 
 const getKind = (node, parentKind) => {
     if (parentKind === "verbatim" || parentKind === "caption") return parentKind;
-    if (node.hint === Hint.CAPTION && node.mediaCount === 0) return "caption";
+    if (isCaptionNode(node)) return "caption";
     if (CELL_TAGS.has(node.name) && node.textLength < MAX_DATA_CELL_LENGTH) return "verbatim";
     return KINDS_BY_TAG.get(node.name) ?? parentKind;
 };
@@ -35,9 +35,10 @@ const createLine = (node, kind) => ({
 
 /**
  * Splits the text that is left in `article` into lines: the runs between block boundaries and line breaks. A line's
- * `kind` is "text", "heading", "item", "caption" or "verbatim". `textSlots` locates its text and line break for `removeLine`.
+ * `kind` is "text", "heading", "item", "caption" or "verbatim". `textSlots` locates its text and line break for
+ * `removeLine`. This generator pauses regularly.
  */
-export const collectLines = (article) => {
+export function* collectLines(article) {
     const lines = [];
     let line = null;
 
@@ -74,9 +75,9 @@ export const collectLines = (article) => {
     };
 
     visitNode(article, "text");
-    for (const collectedLine of lines) collectedLine.text = collapseWhiteSpace(collectedLine.text);
+    yield* mapInSteps(lines, (collectedLine) => (collectedLine.text = collapseWhiteSpace(collectedLine.text)));
     return lines;
-};
+}
 
 /** Erases the text of `line`. The sanitizer drops the elements that this leaves empty. */
 export const removeLine = (line) => {

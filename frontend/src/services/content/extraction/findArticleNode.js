@@ -23,6 +23,8 @@ const OUTSIDE_ARTICLE_WEIGHT = 0.4;
 // An ancestor replaces the candidate when it adds this share of the candidate's prose, net of its links.
 const MIN_ANCESTOR_GAIN = 0.3;
 const CONTINUATION_BONUS = 2;
+// With more prose, a wrong hint on the body is the likelier explanation.
+const MAX_STRAY_PROSE = 1000;
 const MAX_TRAILER_HEADING_LENGTH = 150;
 const TEXT_FLOW_TAGS = createNameSet("p pre blockquote ul ol li dl dd dt table tbody tr");
 
@@ -68,10 +70,13 @@ const computePositionWeights = (nodes, headline, hintWeights) => {
 /** A paragraph, list or quotation is never a whole article. */
 const getContainer = (node) => (TEXT_FLOW_TAGS.has(node.name) || !node.isBlock ? getContainer(node.parent) : node);
 
-const findDensestNode = (nodes, headline) => {
+function* findDensestNode(nodes, headline) {
     const scores = computeScores(nodes);
+    yield;
     const hintWeights = computeHintWeights(nodes, headline);
+    yield;
     const positionWeights = computePositionWeights(nodes, headline, hintWeights);
+    yield;
     let best = { node: null, score: 0 };
     for (const node of nodes) {
         if (scores[node.index] === 0) continue;
@@ -85,7 +90,7 @@ const findDensestNode = (nodes, headline) => {
         if (score >= best.score) best = { node, score };
     }
     return best.node;
-};
+}
 
 /** Returns the prose of `node` less its link text, ignoring the parts that cleaning will remove. */
 const computeNetProse = (node, excludedChild) => {
@@ -98,10 +103,13 @@ const computeNetProse = (node, excludedChild) => {
     return netProse;
 };
 
+const hasSameMarkup = (first, second) =>
+    first.name === second.name && first.attributes.class === second.attributes.class;
+
 /** Returns the prose of the siblings of `node` that continue it: paragraphs, and sections with the same markup. */
 const computeContinuationProse = (node) => {
-    const isSameSection = ({ name, attributes }) =>
-        name === node.name && attributes.class === node.attributes.class && (attributes.class || name === "section");
+    const isSameSection = (sibling) =>
+        hasSameMarkup(sibling, node) && (node.attributes.class || node.name === "section");
     return node.parent.children
         .filter((sibling) => sibling !== node && isMeasured(sibling) && !isBoilerplate(sibling))
         .filter((sibling) => sibling.name === "p" || isSameSection(sibling))
@@ -136,13 +144,37 @@ const hintTrailerSections = (nodes) => {
     }
 };
 
-/** Returns the node that holds the article, or null when the page has no prose. */
-export const findArticleNode = (nodes, headline) => {
+/** Returns whether `node` is a comment, a dialog or the like on a page that has a headline but no text of its own. */
+const isStrayText = (node, headline) => {
+    if (headline === null || node.prose > MAX_STRAY_PROSE) return false;
+    for (let ancestor = node; !containsNode(ancestor, headline); ancestor = ancestor.parent) {
+        if (ancestor.hint === Hint.FOREIGN) return true;
+    }
+    return false;
+};
+
+/** Page builders give every section the same class, so a class that wraps the article's text is not furniture. */
+const clearRepeatedHints = (densestNode) => {
+    for (let node = densestNode; node.parent !== null; node = node.parent) {
+        if (node.hint !== Hint.FURNITURE || !node.attributes.class) continue;
+        for (const sibling of node.parent.children) {
+            if (sibling !== node && sibling.hint === Hint.FURNITURE && hasSameMarkup(sibling, node))
+                sibling.hint = Hint.NONE;
+        }
+    }
+};
+
+/** Returns the node that holds the article, or null when the page has none. This generator pauses between steps. */
+export function* findArticleNode(nodes, headline) {
     hintTrailerSections(nodes);
-    const densestNode = findDensestNode(nodes, headline);
+    yield;
+    const densestNode = yield* findDensestNode(nodes, headline);
     if (densestNode === null) return null;
+    yield;
+    clearRepeatedHints(densestNode);
     const articleNode = expandToAncestor(getContainer(densestNode));
+    if (isStrayText(articleNode, headline)) return null;
     // Hints on the way down to the densest node are known to be wrong.
     for (let node = densestNode; node !== articleNode; node = node.parent) node.hint = Hint.BODY;
     return articleNode;
-};
+}

@@ -1,11 +1,12 @@
 import { isIcon, isImage } from "../html/images";
 import { getVisibleText } from "../html/tree";
 import { STANDFIRST_NAME_PATTERN } from "./markupRules";
-import { containsNode, getLinkDensity, isBoilerplate, isSmallSubtree } from "./measurePage";
+import { containsNode, getLinkDensity, isBoilerplate, isCaptionNode, isMeasured, isSmallSubtree } from "./measurePage";
 
 const MAX_DISTANCE = 250;
 const MIN_STANDFIRST_LENGTH = 80;
 const MAX_STANDFIRST_LENGTH = 800;
+const MAX_CAPTION_LENGTH = 400;
 const COMPARED_LENGTH = 50;
 
 const isIllustration = (element) => isImage(element) && !isIcon(element);
@@ -18,7 +19,34 @@ const isStandfirst = (node) =>
     getLinkDensity(node) < 0.3 &&
     STANDFIRST_NAME_PATTERN.test(node.attributes.class ?? "");
 
-const isLeadImage = (node) => node.linkKind === null && node.textLength === 0 && node.children.some(isIllustration);
+const isLeadCaption = (node) => isCaptionNode(node) && node.textLength > 0 && node.textLength <= MAX_CAPTION_LENGTH;
+
+const isLeadImage = (node) =>
+    node.linkKind === null &&
+    node.children.some(isIllustration) &&
+    (node.textLength === 0 || node.children.some(isCaptionNode));
+
+/** Leaves out credits and controls, and separates elements that only the site's styles kept apart. */
+const getCaptionText = (node) =>
+    node.children
+        .filter((child) => typeof child === "string" || (isMeasured(child) && !isBoilerplate(child)))
+        .map((child) => (typeof child === "string" ? child : getCaptionText(child)))
+        .join(node.children.every(isMeasured) ? " " : "");
+
+const createElement = (name, children) => ({ name, attributes: {}, children });
+
+/** Returns a container of a figure with the image in `node` and the caption that shares a wrapper only with it. */
+const createLeadFigure = (node, candidates, article) => {
+    let wrapper = node;
+    while (wrapper.parent.mediaCount === node.mediaCount && !containsNode(wrapper.parent, article)) {
+        wrapper = wrapper.parent;
+    }
+    const caption = candidates.find((candidate) => containsNode(wrapper, candidate) && isLeadCaption(candidate));
+    const imageElements = node.children.filter((child) => typeof child !== "string" && !isMeasured(child));
+    const children = [createElement("picture", imageElements)];
+    if (caption) children.push(createElement("figcaption", [getCaptionText(caption)]));
+    return createElement("div", [createElement("figure", children)]);
+};
 
 /** Returns the nodes between the headline and the article that are outside boilerplate. */
 const getNodesBetween = (nodes, headline, article) => {
@@ -33,12 +61,13 @@ const getNodesBetween = (nodes, headline, article) => {
     return nodesBetween;
 };
 
-/** Returns the standfirst and the lead image, which templates often place between the headline and the body. */
+/** Returns the standfirst and the lead figure, which templates often place between the headline and the body. */
 export const findLeadNodes = ({ nodes, headline, article, text }) => {
     if (headline === null || article.index - headline.index > MAX_DISTANCE) return [];
     const candidates = getNodesBetween(nodes, headline, article);
     const standfirst = candidates.find(
         (node) => isStandfirst(node) && !text.includes(getVisibleText(node).slice(0, COMPARED_LENGTH)),
     );
-    return [standfirst, candidates.find(isLeadImage)].filter(Boolean);
+    const image = candidates.find(isLeadImage);
+    return [standfirst, image && createLeadFigure(image, candidates, article)].filter(Boolean);
 };

@@ -18,6 +18,8 @@ import {
 
 // An id with more words is the slug of a heading, and its words are the author's.
 const MAX_ID_WORD_COUNT = 3;
+// Bounds the work for one class or id attribute.
+const MAX_NAME_LENGTH = 4000;
 const HINT_PRECEDENCE = [Hint.FOREIGN, Hint.FURNITURE, Hint.CAPTION, Hint.BODY];
 
 const splitWords = (name) => name.split(/[^a-zA-Z]+|(?<=[a-z])(?=[A-Z])/);
@@ -56,8 +58,9 @@ export const getHint = ({ name, attributes }, hintCache) => {
     if (name === "a" && isFurnitureLink(attributes)) return Hint.FURNITURE;
     if (name === "figcaption") return Hint.CAPTION;
     if (FOREIGN_TAGS.has(name) || FOREIGN_ROLES.has(role)) return Hint.FOREIGN;
-    const classHint = className ? classifyNames(className, hintCache) : Hint.NONE;
-    const isNamedById = id && !HEADING_TAGS.has(name) && id.split(/[-_]+/).length <= MAX_ID_WORD_COUNT;
+    const classHint = className?.length < MAX_NAME_LENGTH ? classifyNames(className, hintCache) : Hint.NONE;
+    const isNamedById =
+        id?.length < MAX_NAME_LENGTH && !HEADING_TAGS.has(name) && id.split(/[-_]+/).length <= MAX_ID_WORD_COUNT;
     const idHint = isNamedById ? classifyNames(id, hintCache) : Hint.NONE;
     if (classHint === Hint.FOREIGN || idHint === Hint.FOREIGN) return Hint.FOREIGN;
     if (FURNITURE_TAGS.has(name) || FURNITURE_ITEM_PROPERTIES.has(itemprop)) return Hint.FURNITURE;

@@ -1,4 +1,5 @@
 import { getVisibleText } from "../html/tree";
+import { Hint } from "./markupRules";
 import { isSmallSubtree } from "./measurePage";
 import { INTERSTITIAL_PATTERN, PAYWALL_PATTERN } from "./wordingRules";
 
@@ -23,11 +24,22 @@ const isInterstitial = (text) => {
 const isPaywallNotice = (node) =>
     node.ownTextLength > 0 && isSmallSubtree(node) && PAYWALL_PATTERN.test(getVisibleText(node));
 
+/** Comments, newsletter forms and hidden elements ask for a sign-in on complete articles too. A dialog may be a paywall. */
+const hasPaywallNotice = (nodes, startIndex, endIndex) => {
+    for (let index = startIndex; index < Math.min(endIndex, nodes.length);) {
+        const node = nodes[index];
+        const isSkipped = index > startIndex && node.hint === Hint.FOREIGN && !node.attributes.role?.endsWith("dialog");
+        if (!isSkipped && isPaywallNotice(node)) return true;
+        index = isSkipped ? node.endIndex : index + 1;
+    }
+    return false;
+};
+
 const isTeaser = ({ text, article, nodes, html }) => {
     if (text.length > MAX_TEASER_LENGTH) return false;
     const isShort = text.length < MAX_SHORT_TEASER_LENGTH;
     const endIndex = article.endIndex + (isShort ? NEARBY_NODE_COUNT : 0);
-    return nodes.slice(article.index, endIndex).some(isPaywallNotice) || (isShort && PAID_CONTENT_PATTERN.test(html));
+    return hasPaywallNotice(nodes, article.index, endIndex) || (isShort && PAID_CONTENT_PATTERN.test(html));
 };
 
 /** Returns whether `page.text`, the cleaned text of `page.article`, is a consent page, a browser check or a teaser. */

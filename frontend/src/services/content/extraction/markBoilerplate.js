@@ -10,6 +10,7 @@ const MAX_IMAGE_LABEL_LENGTH = 25;
 const MIN_TEASER_COUNT = 3;
 const MAX_TEASER_LENGTH = 500;
 const MIN_TEASER_TITLE_LENGTH = 20;
+const NODES_PER_STEP = 256;
 const GROUP_TAGS = createNameSet("article aside div dl header ol section ul");
 // Links and class names inside these belong to the author.
 const VERBATIM_TAGS = createNameSet("blockquote pre");
@@ -71,11 +72,15 @@ const isEmptyFigure = (node) =>
 
 const REMOVAL_RULES = [isForeign, isHintedFurniture, isLinkGroup, isTeaserList, isEmptyFigure];
 
-/** Sets `isRemoved` on the descendants of `article` whose markup or structure shows that they are not content. */
-export const markBoilerplate = (article, node = article) => {
-    for (const child of node.children) {
-        if (!isMeasured(child)) continue;
-        child.isRemoved = REMOVAL_RULES.some((isBoilerplate) => isBoilerplate(child, article));
-        if (!child.isRemoved && !VERBATIM_TAGS.has(child.name)) markBoilerplate(article, child);
+/**
+ * Sets `isRemoved` on the descendants of `article` whose markup or structure shows that they are not content. This
+ * generator pauses regularly.
+ */
+export function* markBoilerplate(article, nodes) {
+    for (let index = article.index + 1, count = 1; index < article.endIndex; count++) {
+        const node = nodes[index];
+        node.isRemoved = REMOVAL_RULES.some((isBoilerplate) => isBoilerplate(node, article));
+        index = node.isRemoved || VERBATIM_TAGS.has(node.name) ? node.endIndex : index + 1;
+        if (count % NODES_PER_STEP === 0) yield;
     }
-};
+}

@@ -31,7 +31,7 @@ export const FOREIGN_NAME_PATTERN = new RegExp(
     [
         "comment(?!ary)|kommentar|comentario|disqus|replies",
         "related|recommend|recirc|read-?next|more-?(?:stories|articles|news|posts|from)|popular|trending|most-?read",
-        "outbrain|taboola|yarpp|teaser-?list|ticker|breaking-?news",
+        "outbrain|taboola|yarpp|teaser-?list|(?<!s)ticker|breaking-?news",
         "cookie|consent|gdpr|newsletter|breadcrumb|footer|navbar|navigation",
         "author[-_]*(?:bio|box|info|desc|about|profile|card|details)|about[-_]*(?:the[-_]*)?author",
     ].join("|"),
@@ -41,16 +41,17 @@ export const FURNITURE_NAME_PATTERN = new RegExp(
         "share|sharing|social|addthis|subscri|sign-?up|donat|advert|sponsor|adsense|adsby|werbung|anzeige",
         "sidebar|byline|dateline|timestamp|pagina|toolbar|masthead|disclaimer|copyright|postmeta|feedback",
         "screen-?reader|sr-only|visually-?hidden|skip-?link|no-?print|nocontent|editsection|headerlink",
-        "read-?more|see-?also",
-        "resizer|font-?size|reading-?time|notification|boilerplate",
+        "read-?more|see-?also|reading-?time|notification|boilerplate",
+        // Page builders call every block of content a widget, after their own prefix.
+        "^widget",
     ].join("|"),
 );
 
 /** Matched against whole words of class names and ids, because they are common inside other words. */
 export const FURNITURE_WORDS = createNameSet(`
-    ad ads author authors autor banner bio btn button categories control controls counter credit credits cta date dfp follow likes login menu
-    meta metadata modal nav next overlay pager popup prev previous print promo rail rating search signin tags tools
-    tooltip widget
+    ad ads author authors autor banner bio btn button categories control controls counter credit credits cta date dfp
+    follow likes login menu meta metadata modal nav next overlay pager popup prev previous print promo rail rating
+    search signin tags tools tooltip
 `);
 
 export const BODY_NAME_PATTERN =

@@ -15,6 +15,7 @@ const LINK_PENALTY = 1.5;
 const SHORT_LINE_TAGS = createNameSet("p li td");
 const SHORT_LINE_WEIGHT = 0.2;
 const MAX_SMALL_SUBTREE_SIZE = 100;
+const CHILDREN_PER_STEP = 256;
 const CODE_TAGS = createNameSet("pre code");
 
 const METADATA_TAGS = createNameSet("base meta title");
@@ -112,25 +113,42 @@ const addChildNode = (child, node) => {
     node.hasBlocks ||= child.isBlock || child.hasBlocks;
 };
 
-const measureElement = (element, parent, parentBlock, page) => {
-    const node = createNode(element, parent, page);
-    const block = node.isBlock ? node : parentBlock;
+/** Adds a node to `page`, and returns the position from which `measurePage` reads the children of its element. */
+const openNode = (element, parentCursor, page) => {
+    const node = createNode(element, parentCursor?.node ?? null, page);
     page.nodes.push(node);
-    for (const child of element.children) {
-        if (typeof child === "string") addText(child, node, block);
-        else if (METADATA_TAGS.has(child.name)) recordMetadata(child, page);
-        else if (LEAF_TAGS.has(child.name)) node.children.push(child);
-        else if (isImage(child) || isEmbed(child)) addMedia(child, node);
-        // A button around an image opens a larger view of it.
-        else if (child.name === "button") findElements(child, isImage).forEach((image) => addMedia(image, node));
-        else if (child.name === "form" || !NON_TEXT_TAGS.has(child.name)) {
-            addChildNode(measureElement(child, node, block, page), node);
-        }
-    }
+    return {
+        node,
+        block: node.isBlock ? node : parentCursor.block,
+        children: element.children,
+        index: 0,
+        parentCursor,
+    };
+};
+
+const closeNode = (node, page) => {
     if (node.isBlock) node.ownProse = scoreProse(node);
     node.prose += node.ownProse;
     node.endIndex = page.nodes.length;
-    return node;
+    if (node.parent !== null) addChildNode(node, node.parent);
+};
+
+/** Reads the next child at `cursor`, and returns the cursor to continue from, or null after the root. */
+const advanceCursor = (cursor, page) => {
+    const { node } = cursor;
+    const child = cursor.children[cursor.index++];
+    if (child === undefined) {
+        closeNode(node, page);
+        return cursor.parentCursor;
+    }
+    if (typeof child === "string") addText(child, node, cursor.block);
+    else if (METADATA_TAGS.has(child.name)) recordMetadata(child, page);
+    else if (LEAF_TAGS.has(child.name)) node.children.push(child);
+    else if (isImage(child) || isEmbed(child)) addMedia(child, node);
+    // A button around an image opens a larger view of it.
+    else if (child.name === "button") findElements(child, isImage).forEach((image) => addMedia(image, node));
+    else if (child.name === "form" || !NON_TEXT_TAGS.has(child.name)) return openNode(child, cursor, page);
+    return cursor;
 };
 
 /** Returns whether `child` is a measured node, as opposed to text or a leaf element such as an image. */
@@ -143,15 +161,21 @@ export const isSmallSubtree = (node) => node.descendantCount <= MAX_SMALL_SUBTRE
 
 export const isBoilerplate = (node) => node.hint === Hint.FURNITURE || node.hint === Hint.FOREIGN;
 
+export const isCaptionNode = (node) => node.hint === Hint.CAPTION && node.mediaCount === 0;
+
 export const getLinkDensity = (node) => node.linkLength / (node.textLength || 1);
 
 /**
  * Copies the readable part of a parsed page into nodes with text statistics. `own…` fields cover the text directly in
  * a block, and the others cover all descendants. `nodes` lists them in document order, the root first, so that the
- * subtree of a node is the range from its `index` to its `endIndex`.
+ * subtree of a node is the range from its `index` to its `endIndex`. This generator pauses regularly.
  */
-export const measurePage = (root, url) => {
+export function* measurePage(root, url) {
     const page = { nodes: [], titles: [], baseHref: undefined, siteName: getSiteName(url), hintCache: new Map() };
-    measureElement(root, null, null, page);
+    let cursor = openNode(root, null, page);
+    for (let childCount = 1; cursor !== null; childCount++) {
+        cursor = advanceCursor(cursor, page);
+        if (childCount % CHILDREN_PER_STEP === 0) yield;
+    }
     return page;
-};
+}

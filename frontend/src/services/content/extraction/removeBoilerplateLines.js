@@ -1,3 +1,4 @@
+import { mapInSteps } from "../../xml/runSteps";
 import { removeLine } from "./collectLines";
 import { containsNode } from "./measurePage";
 import {
@@ -30,6 +31,8 @@ const isLabel = (line) =>
     line.kind === "heading" ||
     (line.kind === "text" && line.text.length < MAX_LABEL_LENGTH && !FULL_STOP_PATTERN.test(line.text));
 
+const isMostlyInternalLink = (line) => line.internalLinkLength > line.text.length / 2;
+
 const isControl = ({ text, kind }) =>
     kind !== "heading" &&
     ((text.length < MAX_LABEL_LENGTH && CONTROL_LINE_PATTERN.test(text)) || SHORTCODE_PATTERN.test(text));
@@ -53,7 +56,7 @@ const LINE_RULES = [isControl, isCrossReference, isPromotion, isLinkedAppeal];
 
 const removeMatchingLines = (lines) => {
     const captions = new Set();
-    lines.forEach((line, index) => {
+    return mapInSteps(lines, (line, index) => {
         if (line.kind === "verbatim") return;
         // Slide shows repeat each caption for their collapsed and expanded views.
         const captionKey = line.kind === "caption" ? line.text.slice(0, MAX_BYLINE_LENGTH) : null;
@@ -77,23 +80,20 @@ const isByline = ({ text }) =>
     text.length < MAX_BYLINE_LENGTH && !FULL_STOP_PATTERN.test(text) && BYLINE_PATTERN.test(text);
 
 /** Removes the headline, and the bylines, dates and links, that come before the first paragraph. */
-const trimStart = (lines, headline, scoreTitle) => {
+function* trimStart(lines, headline, scoreTitle) {
     const maxLength = sumLengths(lines) * MAX_EDGE_SHARE;
     const headlineIndex = lines.findLastIndex((line) => headline !== null && containsNode(headline, line.node));
     const hasHeadline = headlineIndex >= 0 && sumLengths(lines.slice(0, headlineIndex)) < maxLength;
     const startIndex = hasHeadline ? headlineIndex + 1 : 0;
     lines.slice(0, startIndex).forEach((line) => line.kind !== "caption" && removeLine(line));
     for (const line of lines.slice(startIndex)) {
+        yield;
         if (line.kind === "verbatim" || (!isByline(line) && isParagraph(line))) break;
         if (line.kind === "caption") continue;
-        if (
-            isByline(line) ||
-            scoreTitle(line.text) > MIN_REPEATED_TITLE_SCORE ||
-            line.internalLinkLength > line.text.length / 2
-        )
-            removeLine(line);
+        const isTitle = scoreTitle(line.text) > MIN_REPEATED_TITLE_SCORE;
+        if (isTitle || isByline(line) || isMostlyInternalLink(line)) removeLine(line);
     }
-};
+}
 
 const isClosingNote = ({ kind, text, linkLength }) =>
     kind === "text" &&
@@ -103,12 +103,12 @@ const isClosingNote = ({ kind, text, linkLength }) =>
 const isSignOff = (line) =>
     line.kind === "heading" ||
     isClosingNote(line) ||
-    (line.kind !== "verbatim" && line.internalLinkLength > line.text.length / 2) ||
+    (line.kind !== "verbatim" && isMostlyInternalLink(line)) ||
     (line.precedesRemoval && isLabel(line)) ||
     !/[\p{L}\p{N}]/u.test(line.text);
 
 /** Removes the sections and notes that follow the last paragraph. */
-const trimEnd = (lines) => {
+function* trimEnd(lines) {
     let remainingLength = sumLengths(lines) * MAX_EDGE_SHARE;
     let endIndex = lines.length;
     for (let index = lines.length - 1; index > 0; index--) {
@@ -118,15 +118,18 @@ const trimEnd = (lines) => {
         const isTrailerHeading = isLabel(line) && !line.precedesRemoval && TRAILER_HEADING_PATTERN.test(line.text);
         const isTrailer = isTrailerHeading && (line.kind === "heading" || lines[index + 1]?.linkLength > 0);
         if (isTrailer || (endIndex === index + 1 && isSignOff(line))) endIndex = index;
+        yield;
     }
     lines.slice(endIndex).forEach(removeLine);
-};
+}
 
-/** Removes the lines whose wording or position shows that they are not content, and returns the others. */
-export const removeBoilerplateLines = (lines, headline, scoreTitle) => {
-    const steps = [(rest) => trimStart(rest, headline, scoreTitle), removeMatchingLines, removeOrphanedLabels, trimEnd];
-    return steps.reduce((rest, applyStep) => {
-        applyStep(rest);
-        return rest.filter((line) => !line.isRemoved);
-    }, lines);
-};
+const getRemainingLines = (lines) => lines.filter((line) => !line.isRemoved);
+
+/** Removes the lines whose wording or position shows that they are not content, and returns the others. It pauses. */
+export function* removeBoilerplateLines(lines, headline, scoreTitle) {
+    yield* trimStart(lines, headline, scoreTitle);
+    yield* removeMatchingLines(getRemainingLines(lines));
+    removeOrphanedLabels(getRemainingLines(lines));
+    yield* trimEnd(getRemainingLines(lines));
+    return getRemainingLines(lines);
+}

@@ -40,7 +40,7 @@ export const TRAILER_HEADING_PATTERN = createLinePattern([
     "related(?: content| coverage| links)?|recommended(?: for you)?|more (?:from .*|like this|on this.*)",
     "read (?:more|next)",
     "most (?:read|popular)|you (?:may|might) (?:also|like|be).*|about the authors?|share this.*|like this",
-    "leave a (?:comment|reply).*|(?:\\d+ |top (?:rated )?|reader )?(?:comments|kommentare|commentaires|coment[aá]rios)",
+    "leave a (?:comment|reply).*|(?:\\d+ |top |reader )?(?:comments|kommentare|commentaires|coment[aá]rios)",
     '(?:\\d+|one) (?:comments?|responses?|replies|thoughts?|kommentare?|gedanken?|antworten)(?: (?:on|to|zu) [“"„].*)?',
     "(?:ähnliche|verwandte|weitere|neueste) (?:artikel|beiträge|meldungen|themen|nachrichten|posts).*",
     "mehr (?:zum thema|aus).*",
@@ -78,10 +78,10 @@ export const BYLINE_PATTERN = createPattern([
 /** Notices that the rest of the article is withheld. */
 export const PAYWALL_PATTERN = createPattern([
     "(?:subscribe|sign in|sign up|log in|register)\\b[^.]{0,40} to (?:continue|keep|read|unlock|view the)",
-    "to (?:continue|keep|read|view)\\b[^.]{0,40}(?:subscri|sign in|log in|register)",
-    "already a (?:paid )?(?:subscriber|member)",
-    "(?:only (?:available )?(?:for|to)|reserved for|exclusive to|is for) (?:our |paid |paying )*(?:subscribers|members)",
-    "(?:subscribers|members)[ -]only|reached your [^.]{0,30}limit",
+    "to (?:continue|keep reading|read|view)\\b[^.]{0,40}\\b(?:subscribe|subscription|sign in|log in|register)\\b",
+    "already a (?:paid )?(?:subscriber|member)\\?|reached your [^.]{0,30}limit",
+    "(?:this|the full) (?:\\w+ )?(?:article|content|post|story) is [^.]{0,40}(?:subscribers|members)",
+    "^(?:for )?(?:paid )?(?:subscriber|member)s?[ -]only|^(?:only|exclusive|reserved) [^.]{0,25}(?:subscribers|members)",
     "nur für abonnenten|bereits abonnent|jetzt weiterlesen|weiterlesen mit|réservée? aux abonnés|déjà abonné",
     "(?:exclusivo|solo) para (?:suscriptores|assinantes)|riservato agli abbonati",
 ]);

@@ -1,10 +1,8 @@
+import { MAX_DEPTH } from "../../../utils/markupLimits";
 import { BLOCK_TAGS, createNameSet, HEADING_TAGS, VOID_TAGS } from "./tags";
-
-export const MAX_DEPTH = 512;
 
 const TABLE_SECTION_TAGS = createNameSet("thead tbody tfoot");
 const TABLE_PART_TAGS = createNameSet("caption thead tbody tfoot tr td th");
-const ROW_CONTAINER_TAGS = createNameSet("table thead tbody tfoot tr");
 // The table parts that one start tag can imply, plus the element itself.
 const TABLE_PART_DEPTH = 3;
 
@@ -15,8 +13,10 @@ const IMPLIED_END_RULES = new Map([
     ["li", { names: ["li"], boundaries: ["ul", "ol", "menu", "dir", "table"] }],
     ["dd", DEFINITION_RULE],
     ["dt", DEFINITION_RULE],
-    ["option", { names: ["option"], boundaries: ["select"] }],
 ]);
+
+/** `tableSiblings` is set on a table and its row containers: the list of nodes that holds the table. */
+const createElement = (name, attributes) => ({ name, attributes, children: [], tableSiblings: null });
 
 /**
  * Builds a tree from tags and text, with the parts of HTML's error recovery that affect reading. An element is
@@ -24,7 +24,7 @@ const IMPLIED_END_RULES = new Map([
  * `onTooDeep` is called for each element below MAX_DEPTH levels; if it returns, the element gets no children.
  */
 export const createTreeBuilder = (onTooDeep) => {
-    const root = { name: "#root", attributes: {}, children: [] };
+    const root = createElement("#root", {});
     const stack = [root];
     // The stack index of the innermost open element of each name, and for each stack entry the index that it replaced.
     const indexByName = new Map();
@@ -48,8 +48,8 @@ export const createTreeBuilder = (onTooDeep) => {
 
     /** Content between the cells of a table moves in front of the table, as in a browser. */
     const appendContent = (node) => {
-        if (!ROW_CONTAINER_TAGS.has(current.name)) current.children.push(node);
-        else current.tableSiblings.splice(-1, 0, node);
+        if (current.tableSiblings === null) current.children.push(node);
+        else if (typeof node !== "string" || node.trim()) current.tableSiblings.splice(-1, 0, node);
     };
 
     const openTablePart = (name, attributes) => {
@@ -59,7 +59,8 @@ export const createTreeBuilder = (onTooDeep) => {
         if (isCell && getIndex("tr") < tableIndex) openTablePart("tr", {});
         const isInSection = name === "tr" && TABLE_SECTION_TAGS.has(stack[tableIndex + 1]?.name);
         closeFrom((isCell ? getIndex("tr") : tableIndex + Number(isInSection)) + 1);
-        const element = { name, attributes, children: [], tableSiblings: current.tableSiblings };
+        const element = createElement(name, attributes);
+        if (!isCell && name !== "caption") element.tableSiblings = current.tableSiblings;
         current.children.push(element);
         pushElement(element);
     };
@@ -69,13 +70,9 @@ export const createTreeBuilder = (onTooDeep) => {
         if (index > 0 && index > getInnermostIndex(boundaries)) closeFrom(index);
     };
 
-    const closeImpliedElements = (name) => {
-        if (BLOCK_TAGS.has(name)) {
-            if (getIndex("p") > 0) applyImpliedEnd(PARAGRAPH_RULE);
-            if (HEADING_TAGS.has(name) && HEADING_TAGS.has(current.name)) closeFrom(stack.length - 1);
-        } else if (name === "a" && current.name === "a") {
-            closeFrom(stack.length - 1);
-        }
+    const closeBeforeBlock = (name) => {
+        if (indexByName.get("p") > 0) applyImpliedEnd(PARAGRAPH_RULE);
+        if (HEADING_TAGS.has(name) && HEADING_TAGS.has(current.name)) closeFrom(stack.length - 1);
         const rule = IMPLIED_END_RULES.get(name);
         if (rule) applyImpliedEnd(rule);
     };
@@ -84,10 +81,11 @@ export const createTreeBuilder = (onTooDeep) => {
         if (TABLE_PART_TAGS.has(name)) return openTablePart(name, attributes);
         // The children of <head> are recognized by their own names, so its end tag may be missing.
         if (name === "head") return;
-        closeImpliedElements(name);
-        const element = { name, attributes, children: [] };
+        if (BLOCK_TAGS.has(name)) closeBeforeBlock(name);
+        else if (name === current.name && (name === "a" || name === "option")) closeFrom(stack.length - 1);
+        const element = createElement(name, attributes);
         if (name === "table") {
-            if (ROW_CONTAINER_TAGS.has(current.name)) closeFrom(getIndex("table"));
+            if (current.tableSiblings !== null) closeFrom(getIndex("table"));
             element.tableSiblings = current.children;
         }
         appendContent(element);
@@ -107,10 +105,5 @@ export const createTreeBuilder = (onTooDeep) => {
         closeFrom(index);
     };
 
-    const appendText = (text) => {
-        if (!ROW_CONTAINER_TAGS.has(current.name)) current.children.push(text);
-        else if (text.trim()) appendContent(text);
-    };
-
-    return { root, openElement, closeElement, appendText, getCurrentName: () => current.name };
+    return { root, openElement, closeElement, appendText: appendContent, getCurrentName: () => current.name };
 };

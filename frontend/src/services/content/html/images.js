@@ -13,6 +13,7 @@ const SOURCE_ATTRIBUTES = `
 `
     .trim()
     .split(/\s+/);
+const SOURCE_RANKS = new Map(SOURCE_ATTRIBUTES.map((name, rank) => [name, rank]));
 const UNLISTED_SOURCE_ATTRIBUTE_PATTERN = /^data-.*(?:src|url|image|img|file)/;
 const IMAGE_FILE_PATTERN = /^[^\s{?]+\.(?:avif|gif|jpe?g|png|webp)(?:\?\S*)?$/i;
 const PLACEHOLDER_PATTERN =
@@ -40,9 +41,13 @@ const selectSrcsetUrl = (srcset) => {
     return best.url;
 };
 
+const listSourceAttributes = (attributes) =>
+    Object.keys(attributes)
+        .filter((name) => SOURCE_RANKS.has(name))
+        .sort((first, second) => SOURCE_RANKS.get(first) - SOURCE_RANKS.get(second));
+
 const findSource = (attributes) => {
-    for (const name of SOURCE_ATTRIBUTES) {
-        if (!attributes[name]) continue;
+    for (const name of listSourceAttributes(attributes)) {
         const source = name.endsWith("set") ? selectSrcsetUrl(attributes[name]) : attributes[name].trim();
         // Some loaders use these attributes as flags, and some as templates that a script fills in.
         const isUsable = source && (name === "src" || (/[./]/.test(source) && !source.includes("{")));

@@ -10,6 +10,10 @@ const DEFAULT_ID_PREFIX = "content-";
 const LIST_TAGS = createNameSet("ul ol dl");
 // Removing an empty one of these would shift the other cells.
 const TABLE_TAGS = createNameSet("table caption thead tbody tfoot tr td th");
+// These are allowed at any position.
+const UNRESTRICTED_TAGS = new Set(
+    [...ALLOWED_TAGS].filter((tag) => tag !== "a" && !HEADING_TAGS.has(tag) && !REQUIRED_PARENTS.has(tag)),
+);
 const ROOT_SCOPE = { parentTag: "", isInLink: false, isInHeading: false, picture: null };
 
 const addIdPrefix = (id, { idPrefix }) => (id.startsWith(idPrefix) ? id : idPrefix + id);
@@ -107,6 +111,7 @@ const writeNonTextElement = (element, scope, output) => {
 
 /** Returns the allowed tag that represents `name` at this position. */
 const selectTag = (name, scope) => {
+    if (UNRESTRICTED_TAGS.has(name)) return name;
     const tag = TAG_REPLACEMENTS.get(name) ?? name;
     const isAllowed =
         ALLOWED_TAGS.has(tag) &&
@@ -127,7 +132,7 @@ const writeContainer = (element, scope, output) => {
     if (VOID_TAGS.has(tag)) return writeContent(`<${tag}${attributes}>`, output);
 
     const picture = element.name === "picture" ? element : scope.picture;
-    const isListWrapper = LIST_TAGS.has(scope.parentTag) && (tag === "div" || tag === "span");
+    const isListWrapper = (tag === "div" || tag === "span") && LIST_TAGS.has(scope.parentTag);
     if ((tag === "span" && attributes === "") || (isListWrapper && hasListItem(element))) {
         return writeChildren(element, picture === scope.picture ? scope : { ...scope, picture }, output);
     }

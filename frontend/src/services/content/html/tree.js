@@ -23,19 +23,17 @@ export const collapseWhiteSpace = (text) =>
         .replace(/ {2,}/g, " ")
         .trim();
 
-const collectText = (element, parts) => {
-    for (const child of element.children) {
-        if (typeof child === "string") {
-            parts.push(child);
-        } else if (!NON_TEXT_TAGS.has(child.name) && !isHidden(child)) {
-            const separator = child.name === "br" || BLOCK_TAGS.has(child.name) ? " " : "";
-            parts.push(separator);
-            collectText(child, parts);
-            parts.push(separator);
-        }
+const collectText = ({ children }) => {
+    let text = "";
+    for (let index = 0; index < children.length; index++) {
+        const child = children[index];
+        if (typeof child === "string") text += child;
+        else if (NON_TEXT_TAGS.has(child.name) || isHidden(child)) continue;
+        else if (child.name === "br" || BLOCK_TAGS.has(child.name)) text += ` ${collectText(child)} `;
+        else text += collectText(child);
     }
-    return parts;
+    return text;
 };
 
 /** Returns the visible text inside `element`, with collapsed white space. */
-export const getVisibleText = (element) => collapseWhiteSpace(collectText(element, []).join(""));
+export const getVisibleText = (element) => collapseWhiteSpace(collectText(element));

@@ -73,7 +73,7 @@ describe("a feed as people save it", () => {
     });
 
     test("reads a body that is too long for the strict tokenizer", async () => {
-        const body = `<p>${"a".repeat(2_200_000)}</p>`;
+        const body = `<p>${"a".repeat(600_000)}</p>`;
         expect((await parseRssItem(`<description><![CDATA[${body}]]></description>`)).excerptHtml).toHaveLength(
             body.length,
         );
@@ -104,6 +104,20 @@ describe("refusals", () => {
             code: "too-large",
             maxBytes: MAX_FEED_BYTES,
         });
+    });
+
+    test.each([
+        ["attributes", () => createRss('<a b="" c="" d="" e="" f="" g="" h="" i="" j=""/>'.repeat(100_000))],
+        ["JSON values", () => `{"title":"Kiln Diary","items":[${"1,".repeat(1_000_000)}1]}`],
+    ])("rejects too many %s", async (_, createText) => {
+        await expect(parseText(createText())).rejects.toMatchObject({ code: "too-large", maxElementCount: 1_000_000 });
+    });
+
+    test.each([
+        ["XML", createRss("<item><a/></item>".repeat(50_001))],
+        ["JSON", JSON.stringify({ title: "Kiln Diary", items: Array(50_001).fill({}) })],
+    ])("rejects too many items in %s", async (_, text) => {
+        await expect(parseText(text)).rejects.toMatchObject({ code: "too-large", maxElementCount: 50_000 });
     });
 
     const nestElements = (depth) => createRss("<a>".repeat(depth - 2) + "</a>".repeat(depth - 2));
