@@ -5,7 +5,6 @@ import { useAdapters, useAppStore, useServices } from "../../hooks/AppContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useAppStatus } from "../../hooks/useAppStatus";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
-import { findFeedByAnyUrl } from "../../services/feeds/feedUrl";
 import { AppText } from "../common/AppText";
 import { Artwork } from "../common/Artwork";
 import { Pill } from "../common/Pill";
@@ -20,8 +19,8 @@ const MIN_WIDTH_WITH_ARTWORK = 350;
 export const DirectoryRow = ({ entry, showsKind }) => {
     const router = useRouter();
     const { haptics } = useAdapters();
-    const { subscriptions } = useServices();
-    const feed = useAppStore("feeds", ({ feeds }) => findFeedByAnyUrl(feeds, entry.url));
+    const { feedUrlIndex, subscriptions } = useServices();
+    const feed = useAppStore("feeds", () => feedUrlIndex.findSubscribedFeedByAnyUrl(entry.url));
     const isOffline = useAppStatus((status) => !status.isOnline);
     const [{ isAdding, error }, setAttempt] = useState({});
     const isLargeText = useIsLargeText();

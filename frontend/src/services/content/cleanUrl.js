@@ -7,7 +7,7 @@ import {
 } from "../../constants/trackers";
 
 // Servers commonly reject longer URLs.
-const MAX_URL_LENGTH = 8192;
+export const MAX_URL_LENGTH = 8192;
 // Matches URLs that need no normalization. They bypass `URL`, which is slow on a phone.
 const NORMALIZED_URL_PATTERN = /^https?:\/\/[a-z0-9.-]+\/[\w!#$%&()*+,./:;=?@~-]*$/;
 const ALLOWED_PROTOCOLS = new Set(["http:", "https:", "mailto:"]);

@@ -15,8 +15,6 @@ const parseAddressIfValid = (text) => {
 };
 
 export const createFeedImporter = ({ library, categories, credentials, feedBuilder, feedUrlIndex, refresh }) => {
-    const isSubscribed = (url) => feedUrlIndex.listFeedsByAnyUrl(url).some((feed) => feed.isSubscribed);
-
     /**
      * Adds `entries`, each `{ url, title, category }`, and fetches them; unreachable feeds are kept.
      * Resolves to `{ addedCount, duplicateCount, invalidCount, failedCount }`. Progress is in `refresh.progressStore`.
@@ -30,7 +28,7 @@ export const createFeedImporter = ({ library, categories, credentials, feedBuild
             if ((index + 1) % ENTRIES_PER_FLUSH === 0) await library.flush();
             if ((index + 1) % ENTRIES_PER_STEP === 0) await yieldIfDue();
             const { url, login } = parseAddressIfValid(addressText) ?? {};
-            if (!url || isSubscribed(url)) {
+            if (!url || feedUrlIndex.findSubscribedFeedByAnyUrl(url)) {
                 counts[url ? "duplicateCount" : "invalidCount"]++;
                 continue;
             }

@@ -30,6 +30,8 @@ export const createFeedUrlIndex = ({ library: { feeds } }) => {
     /** Returns the feeds that are at `url` or were first subscribed there. */
     const listFeedsByAnyUrl = (url) => listFeeds(normalizeFeedUrl(url));
 
+    const findSubscribedFeedByAnyUrl = (url) => listFeedsByAnyUrl(url).find((feed) => feed.isSubscribed);
+
     const findSubscribedFeed = (url) =>
         listFeedsByAnyUrl(url).find(
             (feed) => feed.isSubscribed && normalizeFeedUrl(feed.url) === normalizeFeedUrl(url),
@@ -43,5 +45,5 @@ export const createFeedUrlIndex = ({ library: { feeds } }) => {
         return syncKey;
     };
 
-    return { listFeedsByAnyUrl, findSubscribedFeed, createSyncKey };
+    return { listFeedsByAnyUrl, findSubscribedFeed, findSubscribedFeedByAnyUrl, createSyncKey };
 };

@@ -1,5 +1,5 @@
 import { createAppError } from "../../utils/createAppError";
-import { MAX_URL_LENGTH } from "../network/createHttpClient";
+import { MAX_URL_LENGTH } from "../content/cleanUrl";
 
 const FEED_SCHEME_PATTERN = /^(?:feed|itpc|pcast|podcast):(?:\/\/)?/i;
 const HTTP_SCHEME_PATTERN = /^https?:\/\//i;
@@ -46,14 +46,3 @@ export const parseFeedAddress = (text) => {
 export const normalizeFeedUrl = (url) => url.replace(HTTP_SCHEME_PATTERN, "").replace(/\/$/, "");
 
 export const getHostname = (url) => new URL(url).hostname.replace(/^www\./, "");
-
-const findFeedByUrl = (feeds, url) => {
-    const normalizedUrl = normalizeFeedUrl(url);
-    return feeds.find((feed) => normalizeFeedUrl(feed.url) === normalizedUrl);
-};
-
-/** Also finds a feed that was subscribed at `url` and has moved since. */
-export const findFeedByAnyUrl = (feeds, url) => {
-    const normalizedUrl = normalizeFeedUrl(url);
-    return findFeedByUrl(feeds, url) ?? feeds.find((feed) => feed.syncKey === normalizedUrl);
-};

@@ -1,7 +1,6 @@
 import { getFingerprint } from "../../utils/getFingerprint";
 import { truncateText } from "../../utils/truncateText";
-import { cleanLinkUrl } from "../content/cleanUrl";
-import { MAX_URL_LENGTH } from "../network/createHttpClient";
+import { cleanLinkUrl, MAX_URL_LENGTH } from "../content/cleanUrl";
 
 // With these limits, one item always fits in a storage value.
 const MAX_ID_LENGTH = 500;

@@ -45,12 +45,14 @@ export const createItemLists = ({ library, duplicateIndex }) => {
             ? (item) => (!item.read || retainedKeys.has(item.key)) && isInScope(item)
             : isInScope;
         const feedIds = new Set(getScopeFeeds(scope).map((feed) => feed.id));
-        let listedItems = [...feedIds].flatMap((feedId) => items.getPartition(feedId).filter(isListed));
-        if (isAggregateScope(scope) || scope.type === "all") {
-            const copies = new Set(
-                duplicateIndex.getRedundantCopies((item) => feedIds.has(item.feedId) && isListed(item)),
-            );
-            if (copies.size > 0) listedItems = listedItems.filter((item) => !copies.has(item));
+        const isDeduplicated = isAggregateScope(scope) || scope.type === "all";
+        const isIncluded = (item) => feedIds.has(item.feedId) && isListed(item);
+        const copies = new Set(isDeduplicated ? duplicateIndex.getRedundantCopies(isIncluded) : []);
+        const listedItems = [];
+        for (const feedId of feedIds) {
+            for (const item of items.getPartition(feedId)) {
+                if (isListed(item) && !copies.has(item)) listedItems.push(item);
+            }
         }
         listedItems.sort(
             scope.type === "saved" ? (first, second) => second.savedAt - first.savedAt : compareNewestFirst,

@@ -2,6 +2,7 @@ import { toBase64 } from "@exodus/bytes/base64.js";
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 
 import { createAppError } from "../../utils/createAppError";
+import { MAX_URL_LENGTH } from "../content/cleanUrl";
 import { createStatusError } from "./createStatusError";
 
 export const USER_AGENT = "Dogear/1.0 (feed reader)";
@@ -10,7 +11,6 @@ const TOTAL_TIMEOUT_MS = 120_000;
 // A request that has been idle for this long was suspended with the app, or its timer would have ended it.
 const SUSPENSION_THRESHOLD_MS = 2 * IDLE_TIMEOUT_MS;
 const MAX_REDIRECT_COUNT = 10;
-export const MAX_URL_LENGTH = 8192;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 const PERMANENT_REDIRECT_STATUSES = [301, 308];
 
@@ -21,8 +21,9 @@ const parseHttpUrl = (text, baseUrl) => {
     }
     url.username = "";
     url.password = "";
-    if (url.href.length > MAX_URL_LENGTH)
+    if (url.href.length > MAX_URL_LENGTH) {
         throw createAppError("invalid-url", `URL exceeds ${MAX_URL_LENGTH} characters`);
+    }
     return url;
 };
 
