@@ -7,7 +7,7 @@ test.each([
     ["/settings/categories", "No categories"],
     ["/settings/filters", "No filters"],
     ["/settings/about", "Version 1.0.0"],
-    ["/settings/licences", "Inter typeface"],
+    ["/settings/licenses", "Inter typeface"],
 ])("%s shows %s", async (route, text) => {
     await renderApp({ route });
 

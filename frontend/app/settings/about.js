@@ -25,7 +25,7 @@ const AboutRoute = () => {
             </View>
             <PrivacySection />
             <Section>
-                <SettingsLinkRow title="Licences" icon="document-text-outline" href="/settings/licences" />
+                <SettingsLinkRow title="Licenses" icon="document-text-outline" href="/settings/licenses" />
             </Section>
         </Screen>
     );

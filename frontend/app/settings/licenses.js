@@ -5,20 +5,20 @@ import { DetailHeader } from "../../src/components/common/DetailHeader";
 import { Row } from "../../src/components/common/Row";
 import { Screen } from "../../src/components/common/Screen";
 import { Sheet } from "../../src/components/common/Sheet";
-import notices from "../../src/constants/generated/licences.json";
+import notices from "../../src/constants/generated/licenses.json";
 
-const LicencesRoute = () => {
+const LicensesRoute = () => {
     const [openNotice, setOpenNotice] = useState(null);
 
     return (
-        <Screen hasMiniPlayer header={<DetailHeader title="Licences" />}>
+        <Screen hasMiniPlayer header={<DetailHeader title="Licenses" />}>
             <FlashList
                 data={notices}
                 keyExtractor={(notice) => notice.name}
                 renderItem={({ item: notice }) => (
                     <Row
                         title={notice.name}
-                        subtitle={notice.licence}
+                        subtitle={notice.license}
                         hasChevron
                         onPress={() => setOpenNotice(notice)}
                     />
@@ -33,4 +33,4 @@ const LicencesRoute = () => {
     );
 };
 
-export default LicencesRoute;
+export default LicensesRoute;

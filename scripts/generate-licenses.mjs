@@ -1,4 +1,4 @@
-// Writes the licence notices that Settings > About shows: the packages in the bundles of the last `npm run export`,
+// Writes the license notices that Settings > About shows: the packages in the bundles of the last `npm run export`,
 // the app's direct dependencies (which covers native-only code), the fonts and the data lists.
 import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
@@ -7,7 +7,7 @@ import { PLATFORMS, readBundleSources } from "./support/bundleSources.mjs";
 import { FRONTEND_DIRECTORY } from "./support/commands.mjs";
 
 const PROJECT_DIRECTORY = path.dirname(FRONTEND_DIRECTORY);
-const OUTPUT_PATH = path.join(FRONTEND_DIRECTORY, "src/constants/generated/licences.json");
+const OUTPUT_PATH = path.join(FRONTEND_DIRECTORY, "src/constants/generated/licenses.json");
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(?:@[^/]+\/)?[^/]+/;
 
 const readText = (...segments) => readFileSync(path.join(...segments), "utf8").trim();
@@ -15,22 +15,22 @@ const readText = (...segments) => readFileSync(path.join(...segments), "utf8").t
 const OTHER_NOTICES = [
     ...["Inter", "Literata"].map((name) => ({
         name: `${name} typeface`,
-        licence: "OFL-1.1",
+        license: "OFL-1.1",
         text: readText(FRONTEND_DIRECTORY, `assets/fonts/${name}-LICENSE.txt`),
     })),
     {
         name: "third-party-web",
-        licence: "MIT",
+        license: "MIT",
         text: "Most domains of the tracker blocklist were selected from third-party-web by Patrick Hulce (github.com/patrickhulce/third-party-web).",
     },
     {
         name: "Miniflux",
-        licence: "Apache-2.0",
+        license: "Apache-2.0",
         text: "Some feed tracker hosts and link parameters are also listed by Miniflux (github.com/miniflux/v2).",
     },
     {
         name: "podcast-prefixes",
-        licence: "MIT",
+        license: "MIT",
         text: "The podcast analytics prefixes come from the Open Podcast Analytics Working Group (github.com/opawg/podcast-prefixes).",
     },
 ];
@@ -39,7 +39,7 @@ const readPackageNotice = (directory) => {
     const { name, license, homepage } = JSON.parse(readText(directory, "package.json"));
     const fileName = readdirSync(directory).find((entry) => /^licen[cs]e/i.test(entry));
     const text = fileName ? readText(directory, fileName) : `Licensed under ${license}. ${homepage ?? ""}`.trim();
-    return { name, licence: license ?? "See text", text };
+    return { name, license: license ?? "See text", text };
 };
 
 const bundledDirectories = PLATFORMS.flatMap(readBundleSources)
