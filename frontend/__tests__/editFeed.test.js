@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
     buildFeedResponse,
     findButton,
@@ -132,4 +132,35 @@ test("an unknown feed id shows that the feed is missing", async () => {
     await renderApp({ route: "/edit-feed/unknown" });
 
     expect(await screen.findByText("Feed not found")).toBeOnTheScreen();
+});
+
+describe("closing the Address and password sheet", () => {
+    const closeSheet = async (password) => {
+        await openEditor();
+        await pressControl(/^Address and password/);
+        if (password) await fireEvent.changeText(await screen.findByLabelText("Password"), password);
+        await pressControl("Close");
+    };
+
+    test("asks nothing without edits", async () => {
+        await closeSheet();
+
+        expect(screen.queryByLabelText("Password")).toBeNull();
+    });
+
+    test("keeps the typed text on Keep editing", async () => {
+        await closeSheet("secret");
+
+        await pressControl("Keep editing");
+
+        expect(screen.getByLabelText("Password")).toHaveDisplayValue("secret");
+    });
+
+    test("drops the typed text on Discard", async () => {
+        await closeSheet("secret");
+
+        await pressControl("Discard");
+
+        await waitFor(() => expect(screen.queryByLabelText("Password")).toBeNull());
+    });
 });

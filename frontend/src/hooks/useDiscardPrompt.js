@@ -2,7 +2,7 @@ import { usePreventRemove } from "expo-router";
 import { useEffect, useState } from "react";
 
 /**
- * Blocks the removal of the screen while `hasUnsavedChanges`. Returns the props of the ConfirmationDialog that asks,
+ * Blocks the removal of the screen while `hasUnsavedChanges`. Returns the props of the DiscardDialog that asks,
  * and `leaveScreen(navigate)`, which calls `navigate` without asking.
  */
 export const useDiscardPrompt = (hasUnsavedChanges) => {
@@ -21,12 +21,6 @@ export const useDiscardPrompt = (hasUnsavedChanges) => {
         leaveScreen,
         dialogProps: {
             isVisible: blockedRemoval !== null,
-            icon: "create-outline",
-            title: "Discard changes?",
-            message: "Your edits haven't been saved.",
-            confirmLabel: "Discard",
-            cancelLabel: "Keep editing",
-            isDestructive: true,
             onConfirm: () => leaveScreen(blockedRemoval.repeat),
             onClose: () => setBlockedRemoval(null),
         },

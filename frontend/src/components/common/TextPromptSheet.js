@@ -1,11 +1,13 @@
+import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import { Button } from "./Button";
+import { FormSheet } from "./FormSheet";
 import { FormTextField } from "./FormTextField";
-import { Sheet } from "./Sheet";
 
-const PromptForm = ({ initialValue = "", submitLabel = "Save", onSubmit, onClose, ...fieldProps }) => {
+const PromptForm = ({ initialValue = "", submitLabel = "Save", onSubmit, onClose, onDirtyChange, ...fieldProps }) => {
     const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { text: initialValue } });
+    useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
     const submitForm = handleSubmit(async ({ text }) => {
         try {
@@ -37,7 +39,12 @@ const PromptForm = ({ initialValue = "", submitLabel = "Save", onSubmit, onClose
  * Remaining props go to the FormTextField.
  */
 export const TextPromptSheet = ({ isVisible, title, subtitle, onClose, onHidden, ...formProps }) => (
-    <Sheet isVisible={isVisible} title={title} subtitle={subtitle} onClose={onClose} onHidden={onHidden}>
-        <PromptForm onClose={onClose} {...formProps} />
-    </Sheet>
+    <FormSheet
+        isVisible={isVisible}
+        title={title}
+        subtitle={subtitle}
+        onClose={onClose}
+        onHidden={onHidden}
+        renderForm={(onDirtyChange) => <PromptForm onClose={onClose} onDirtyChange={onDirtyChange} {...formProps} />}
+    />
 );

@@ -5,12 +5,14 @@ import { Keyboard } from "react-native";
 import { useServices } from "../../hooks/AppContext";
 import { usePendingAction } from "../../hooks/useAction";
 import { useAppStatus } from "../../hooks/useAppStatus";
+import { useDiscardPrompt } from "../../hooks/useDiscardPrompt";
 import { useFeedLookup } from "../../hooks/useFeedLookup";
 import { useToast } from "../../hooks/useToast";
 import { getHostname, normalizeFeedUrl, parseFeedAddress } from "../../services/feeds/feedUrl";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { DetailHeader } from "../common/DetailHeader";
+import { DiscardDialog } from "../common/DiscardDialog";
 import { FormScreen } from "../common/FormScreen";
 import { Row } from "../common/Row";
 import { Section } from "../common/Section";
@@ -36,6 +38,8 @@ export const AddFeedForm = ({ initialUrl }) => {
     const form = useForm({ defaultValues: { url: initialUrl, categoryName: null, ...NO_LOGIN } });
     const [isLoginRequired, setIsLoginRequired] = useState(false);
     const [wasLoginSent, setWasLoginSent] = useState(false);
+    // An address that has been refused is not worth a question, unless a login is being entered for it.
+    const { leaveScreen, dialogProps } = useDiscardPrompt(form.formState.isDirty && (!lookup.error || isLoginRequired));
 
     const submitAddress = form.handleSubmit(async (values) => {
         const login = getLogin(values);
@@ -76,7 +80,7 @@ export const AddFeedForm = ({ initialUrl }) => {
             const feedId = await subscriptions.subscribe(lookup.download, { categoryId });
             showMessage(`Subscribed to ${library.feeds.get(feedId).title}`);
             // The user may have left while a large feed was being stored.
-            if (navigation.isFocused()) router.dismissTo("/");
+            if (navigation.isFocused()) leaveScreen(() => router.dismissTo("/"));
         });
 
     const footer = lookup.download ? (
@@ -124,6 +128,7 @@ export const AddFeedForm = ({ initialUrl }) => {
                     </Card>
                 </>
             )}
+            <DiscardDialog {...dialogProps} />
         </FormScreen>
     );
 };

@@ -10,7 +10,7 @@ import { normalizeFeedUrl } from "../../services/feeds/feedUrl";
 import { FIELD_RULES } from "../../services/library/fieldRules";
 import { Artwork } from "../common/Artwork";
 import { Button } from "../common/Button";
-import { ConfirmationDialog } from "../common/ConfirmationDialog";
+import { DiscardDialog } from "../common/DiscardDialog";
 import { DetailHeader } from "../common/DetailHeader";
 import { FormScreen } from "../common/FormScreen";
 import { FormTextField } from "../common/FormTextField";
@@ -74,7 +74,7 @@ export const EditFeedForm = ({ feed }) => {
             </Section>
             <DeleteFeedRow feed={feed} onDeleted={leaveDeletedFeed} />
             <FeedSourceSheet feed={feed} isVisible={isEditingSource} onClose={() => setIsEditingSource(false)} />
-            <ConfirmationDialog {...dialogProps} />
+            <DiscardDialog {...dialogProps} />
         </FormScreen>
     );
 };

@@ -1,10 +1,10 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useServices } from "../../hooks/AppContext";
 import { useAppStatus } from "../../hooks/useAppStatus";
 import { useToast } from "../../hooks/useToast";
 import { Button } from "../common/Button";
-import { Sheet } from "../common/Sheet";
+import { FormSheet } from "../common/FormSheet";
 import { AddressField } from "./AddressField";
 import { FeedNotice } from "./FeedNotice";
 import { LoginFields } from "./LoginFields";
@@ -15,13 +15,14 @@ const getLoginHint = ({ lastErrorCode, hasCredentials }) => {
     return hasCredentials ? "Leave both empty to keep the saved password." : "Only if the feed needs one.";
 };
 
-const SourceForm = ({ feed, onClose }) => {
+const SourceForm = ({ feed, onClose, onDirtyChange }) => {
     const { subscriptions } = useServices();
     const { showMessage } = useToast();
     const isOffline = useAppStatus((status) => !status.isOnline);
     const form = useForm({ defaultValues: { url: feed.url, username: "", password: "" } });
     const [failure, setFailure] = useState(null);
-    const { isSubmitting } = form.formState;
+    const { isDirty, isSubmitting } = form.formState;
+    useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
     const changeSource = async (url, login) => {
         setFailure(null);
@@ -56,12 +57,11 @@ const SourceForm = ({ feed, onClose }) => {
 
 /** Changes a feed's address or login. It is separate from the other fields because saving it fetches the feed. */
 export const FeedSourceSheet = ({ feed, isVisible, onClose }) => (
-    <Sheet
+    <FormSheet
         isVisible={isVisible}
         title="Address and password"
         subtitle="Your articles and episodes are kept."
         onClose={onClose}
-    >
-        <SourceForm feed={feed} onClose={onClose} />
-    </Sheet>
+        renderForm={(onDirtyChange) => <SourceForm feed={feed} onClose={onClose} onDirtyChange={onDirtyChange} />}
+    />
 );

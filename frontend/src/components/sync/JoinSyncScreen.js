@@ -13,6 +13,7 @@ import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { ConfirmationDialog } from "../common/ConfirmationDialog";
 import { DetailHeader } from "../common/DetailHeader";
+import { DiscardDialog } from "../common/DiscardDialog";
 import { FormScreen } from "../common/FormScreen";
 import { FormTextField } from "../common/FormTextField";
 import { IconButton } from "../common/IconButton";
@@ -113,7 +114,7 @@ export const JoinSyncScreen = ({ initialKey = "", initialServerAddress, onJoined
                 onConfirm={() => runJoin(joinDataSet)}
                 onClose={() => setSubmittedFields(null)}
             />
-            <ConfirmationDialog {...dialogProps} />
+            <DiscardDialog {...dialogProps} />
         </FormScreen>
     );
 };
