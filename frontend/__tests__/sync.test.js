@@ -96,3 +96,9 @@ test("sync that is on without a key shows the Join screen", async () => {
     expect(await screen.findByLabelText("Sync key")).toBeOnTheScreen();
     expect(screen.getByText(/no longer has its sync key/)).toBeOnTheScreen();
 });
+
+test("a join link keeps the percent-encoding of its server address", async () => {
+    const serverUrl = "https://own.example/a%2Fb";
+    await renderSync({ route: `/join-sync?key=${TEST_SYNC_KEY}&server=${encodeURIComponent(serverUrl)}` });
+    expect(await screen.findByLabelText("Server address")).toHaveDisplayValue(serverUrl);
+});

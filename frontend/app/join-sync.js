@@ -1,19 +1,18 @@
-import { useLocalSearchParams, useRouter } from "expo-router";
+import { useRouter } from "expo-router";
 
 import { JoinSyncScreen } from "../src/components/sync/JoinSyncScreen";
-
-/** A parameter that a link repeats arrives as an array. */
-const getText = (parameter) => (typeof parameter === "string" ? parameter : undefined);
+import { useTextParameter } from "../src/hooks/useTextParameter";
 
 const JoinSyncRoute = () => {
     const router = useRouter();
-    const { key, server } = useLocalSearchParams();
+    const key = useTextParameter("key");
+    const server = useTextParameter("server");
 
     return (
         <JoinSyncScreen
             key={`${key} ${server}`}
-            initialKey={getText(key)}
-            initialServerAddress={getText(server)}
+            initialKey={key}
+            initialServerAddress={server}
             onJoined={() => router.dismissTo("/settings/sync")}
         />
     );
