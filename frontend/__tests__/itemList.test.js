@@ -144,7 +144,7 @@ test("a failed refresh keeps the items and offers Retry and Edit Feed", async ()
     await advanceTimers();
 
     expect(await findButton("Retry")).toBeEnabled();
-    expect(await findButton("Edit Feed")).toBeEnabled();
+    expect(await findButton("Edit feed")).toBeEnabled();
     expect(getRowTitles()).toHaveLength(3);
 });
 

@@ -7,7 +7,7 @@ const NotFoundScreen = () => {
     const router = useRouter();
 
     return (
-        <Screen header={<DetailHeader title="Not found" />}>
+        <Screen header={<DetailHeader />}>
             <EmptyState
                 icon="link-outline"
                 title="This link leads nowhere"

@@ -10,7 +10,7 @@ const DiscoverScreen = () => {
     const query = useDeferredValue(searchText.trim());
 
     return (
-        <Screen header={<TabHeader title="Discover" />}>
+        <Screen header={<TabHeader title="Discover" />} avoidsKeyboard>
             <SearchField
                 label="Search sites and podcasts"
                 value={searchText}

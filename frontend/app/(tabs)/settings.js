@@ -58,7 +58,12 @@ const SettingsRoute = () => {
             </Section>
             <OpmlSection />
             <Section>
-                <SettingsLinkRow title="About Dogear" icon="information-circle-outline" href="/settings/about" />
+                <SettingsLinkRow
+                    title="About Dogear"
+                    icon="information-circle-outline"
+                    tint="neutral"
+                    href="/settings/about"
+                />
             </Section>
         </Screen>
     );

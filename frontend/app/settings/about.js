@@ -25,7 +25,12 @@ const AboutRoute = () => {
             </View>
             <PrivacySection />
             <Section>
-                <SettingsLinkRow title="Licenses" icon="document-text-outline" href="/settings/licenses" />
+                <SettingsLinkRow
+                    title="Licenses"
+                    icon="document-text-outline"
+                    tint="neutral"
+                    href="/settings/licenses"
+                />
             </Section>
         </Screen>
     );

@@ -16,6 +16,7 @@ export const PALETTES = {
         inverse: "#333333",
         onInverse: "#FFFFFF",
         pressed: "#FFFFFF1A",
+        scrim: "#000000A6",
         danger: "#FF8078",
         dangerSoft: "#3A1B1B",
         warning: "#F5BE4F",
@@ -37,6 +38,7 @@ export const PALETTES = {
         inverse: "#232323",
         onInverse: "#FFFFFF",
         pressed: "#1D1D1F14",
+        scrim: "#00000066",
         danger: "#B3261E",
         dangerSoft: "#FBE7E5",
         warning: "#7F5600",
@@ -49,7 +51,6 @@ export const PALETTES = {
 export const FIXED_COLORS = {
     white: "#FFFFFF",
     black: "#000000",
-    scrim: "#000000A6",
     transparent: "#00000000",
     dangerFill: "#C62828",
 };

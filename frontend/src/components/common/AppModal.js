@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { KeyboardAvoidingView } from "react-native";
+import { KeyboardAvoidingView, useWindowDimensions } from "react-native";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "../../constants/theme";
@@ -15,6 +15,8 @@ const PLACEMENTS = {
 export const AppModal = ({ isVisible, label, placement, onClose, onHidden, children }) => {
     const { colors, isReducedMotion } = useTheme();
     const insets = useSafeAreaInsets();
+    // Without these the backdrop keeps its first size when a tablet is rotated or its window is resized.
+    const { width, height } = useWindowDimensions();
     const { justifyContent, animationIn, animationOut } = PLACEMENTS[placement];
 
     // Callers usually clear their state on close, so the last visible content is kept for the exit animation.
@@ -30,6 +32,8 @@ export const AppModal = ({ isVisible, label, placement, onClose, onHidden, child
             animationInTiming={240}
             animationOutTiming={180}
             backdropTransitionOutTiming={160}
+            deviceWidth={width}
+            deviceHeight={height}
             backdropColor={colors.scrim}
             backdropOpacity={1}
             statusBarTranslucent

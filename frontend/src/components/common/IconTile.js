@@ -3,11 +3,12 @@ import { getTint, RADII } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { Icon } from "./Icon";
 
-/** An icon on a tinted square or circle. `tint` is "accent", "danger", "warning" or an accent id. */
+/** An icon on a tinted square or circle. `tint` is "accent", "neutral", "danger", "warning" or an accent id. */
 export const IconTile = ({ icon, tint = "accent", size = 32, isRound = false }) => {
     const { colors, scheme } = useTheme();
     const semanticTints = {
         accent: { soft: colors.accentSoft, text: colors.accentText },
+        neutral: { soft: colors.panel, text: colors.textSecondary },
         danger: { soft: colors.dangerSoft, text: colors.danger },
         warning: { soft: colors.warningSoft, text: colors.warning },
     };

@@ -12,14 +12,14 @@ export const Section = ({ title, footer, className = "", children }) => (
                 variant="secondary"
                 weight="semibold"
                 color="textMuted"
-                className="px-4"
+                className="px-1"
             >
                 {title}
             </AppText>
         )}
         <Card>{children}</Card>
         {Boolean(footer) && (
-            <AppText variant="caption" color="textMuted" className="px-4">
+            <AppText variant="caption" color="textMuted" className="px-1">
                 {footer}
             </AppText>
         )}

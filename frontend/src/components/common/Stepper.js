@@ -18,7 +18,9 @@ export const Stepper = ({
 }) => {
     const changeBy = (delta) => onChange(snapToStep(value + delta, { min, max, step }));
     const color = isInverse ? "onInverse" : "text";
-    const buttonProps = { color, variant: isInverse ? "plain" : "filled" };
+    // iOS has no live regions, but VoiceOver speaks the changed value of the button that was activated.
+    const accessibilityValue = { text: formatValue(value) };
+    const buttonProps = { color, variant: isInverse ? "plain" : "filled", accessibilityValue };
 
     return (
         <View className={`flex-row items-center justify-between gap-2 ${className}`}>

@@ -23,7 +23,7 @@ export const TextField = ({ label, error, hint, icon, trailing, onFocus, onBlur,
 
     return (
         <View className={`gap-2 ${className}`}>
-            <AppText aria-hidden variant="secondary" weight="semibold" color="textMuted">
+            <AppText aria-hidden variant="secondary" weight="semibold" color="textMuted" className="px-1">
                 {label}
             </AppText>
             <View
@@ -49,7 +49,7 @@ export const TextField = ({ label, error, hint, icon, trailing, onFocus, onBlur,
                 </View>
             )}
             {!error && Boolean(hint) && (
-                <AppText variant="caption" color="textMuted">
+                <AppText variant="caption" color="textMuted" className="px-1">
                     {hint}
                 </AppText>
             )}

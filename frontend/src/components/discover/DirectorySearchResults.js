@@ -28,7 +28,6 @@ export const DirectorySearchResults = ({ query }) => {
             contentContainerClassName="px-4 pb-6 pt-2"
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            automaticallyAdjustKeyboardInsets
         >
             <DirectorySection
                 title={formatQuantity(entries.length, "result")}

@@ -63,7 +63,7 @@ export const FailingFeedList = ({ feeds }) => {
             renderItem={({ item: feed }) => <FailingFeedCard feed={feed} now={now} />}
             contentContainerStyle={CONTENT_STYLE}
             ListFooterComponent={
-                <AppText variant="caption" color="textMuted" className="px-8">
+                <AppText variant="caption" color="textMuted" className="px-5">
                     Their items are kept. Open a feed to change its address or delete it.
                 </AppText>
             }

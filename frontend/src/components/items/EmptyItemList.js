@@ -18,7 +18,7 @@ export const EmptyItemList = ({ scope, feedError, isRefreshing, onRefresh, onEdi
                 title="Couldn't refresh"
                 message={feedError}
                 action={{ label: "Retry", ...refreshAction }}
-                secondaryAction={{ label: "Edit Feed", onPress: onEditFeed }}
+                secondaryAction={{ label: "Edit feed", onPress: onEditFeed }}
             />
         );
     }

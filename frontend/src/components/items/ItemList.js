@@ -19,8 +19,6 @@ const CONTENT_STYLE = { paddingBottom: SPACING.xl * 2 };
 // so new rows come into view there, while further down they leave the visible rows unmoved.
 const ANCHOR_ROW = { type: "anchor", key: "anchor" };
 
-const HEADING_STYLE = { textTransform: "uppercase", letterSpacing: 0.8 };
-
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.type;
 
@@ -28,11 +26,10 @@ const ListHeading = ({ title }) => (
     <AppText
         role="heading"
         aria-level={2}
-        variant="caption"
+        variant="secondary"
         weight="semibold"
         color="textMuted"
-        className="pb-0.5 pl-8 pr-4 pt-4"
-        style={HEADING_STYLE}
+        className="pl-8 pr-4 pt-4"
     >
         {title}
     </AppText>

@@ -32,7 +32,8 @@ export const ItemListHeader = ({ scope, title, items, isRefreshing, onRefresh, o
 
     const getSubtitle = () => {
         if (isRefreshing) return "Refreshing…";
-        if (scope.type === "filter") return items ? formatQuantity(items.length, "item") : "Loading…";
+        if (!items) return "Loading…";
+        if (scope.type === "filter") return formatQuantity(items.length, "item");
         return unreadCount > 0 ? `${formatCount(unreadCount)} unread` : "No unread items";
     };
 

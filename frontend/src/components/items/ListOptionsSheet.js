@@ -43,13 +43,14 @@ export const ListOptionsSheet = ({ scope, isVisible, onRefresh, onEditFeed, onCl
             <Row
                 title="Refresh"
                 icon="refresh"
+                hasSeparator={false}
                 value={isOnline ? null : "Offline"}
                 isDisabled={!isOnline}
                 onPress={() => selectAction(onRefresh)}
             />
             {onEditFeed && (
                 <Row
-                    title="Edit Feed"
+                    title="Edit feed"
                     icon="create-outline"
                     hasSeparator={false}
                     onPress={() => selectAction(onEditFeed)}

@@ -20,6 +20,7 @@ export const SavedScreen = () => {
         <IconButton
             icon="search"
             variant="filled"
+            iconSize={20}
             label="Search Saved"
             onPress={() => router.push(getScopeHref("/search", SAVED_SCOPE))}
         />

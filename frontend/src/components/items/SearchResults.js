@@ -26,7 +26,7 @@ export const SearchResults = ({ scope, query, onSearchEverywhere }) => {
     if (query === "") {
         return (
             <EmptyState
-                icon="search"
+                icon="search-outline"
                 title="Find anything"
                 message="Search titles, article text, show notes and feed names, even offline."
             />
@@ -37,7 +37,7 @@ export const SearchResults = ({ scope, query, onSearchEverywhere }) => {
     if (result.items.length === 0 && feeds.length === 0) {
         return (
             <EmptyState
-                icon="search"
+                icon="search-outline"
                 title="No results"
                 message={`Nothing ${onSearchEverywhere ? "in this list" : "in your library"} matches “${query}”.`}
                 action={onSearchEverywhere && { label: "Search everywhere", onPress: onSearchEverywhere }}

@@ -32,10 +32,13 @@ export const CategoriesScreen = () => {
     const addButton = <IconButton icon="add" label="New category" onPress={() => setModalName("add")} />;
 
     return (
-        <Screen isScrollable hasMiniPlayer header={<DetailHeader title="Categories" actions={addButton} />}>
+        <Screen
+            isScrollable={categories.length > 0}
+            hasMiniPlayer
+            header={<DetailHeader title="Categories" actions={addButton} />}
+        >
             {categories.length === 0 ? (
                 <EmptyState
-                    isInline
                     icon="folder-outline"
                     title="No categories"
                     message="Categories group your feeds on the Feeds tab."

@@ -32,7 +32,7 @@ const STATEMENTS = [
 export const PrivacySection = () => (
     <Section title="Privacy">
         {STATEMENTS.map(({ icon, ...text }) => (
-            <Row key={icon} leading={<IconTile icon={icon} />} {...text} />
+            <Row key={icon} leading={<IconTile icon={icon} tint="green" />} {...text} />
         ))}
     </Section>
 );

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { MiniPlayer } from "../audio/MiniPlayer";
 import { AppText } from "../common/AppText";
@@ -14,6 +14,9 @@ export const TABS = {
     settings: { title: "Settings", icon: "settings" },
 };
 
+// VoiceOver announces tabs and their position only inside the "tabbar" role, which Android lacks.
+const TAB_LIST_ROLE = Platform.select({ ios: "tabbar", default: "tablist" });
+
 const Tab = ({ title, icon, isSelected, onPress }) => {
     const color = isSelected ? "accentText" : "textMuted";
 
@@ -22,6 +25,8 @@ const Tab = ({ title, icon, isSelected, onPress }) => {
             role="tab"
             label={title}
             aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={title}
             onPress={onPress}
             className="min-h-14 flex-1 items-center justify-center gap-0.5 pb-1 pt-1.5"
         >
@@ -56,7 +61,7 @@ export const TabBar = ({ state, emitter, navigateToTab, insets }) => {
         >
             <MiniPlayer bottomInset={0} />
             <Divider />
-            <View role="tablist" className="w-full max-w-content flex-row self-center">
+            <View accessibilityRole={TAB_LIST_ROLE} className="w-full max-w-content flex-row self-center">
                 {state.routes.map((route, index) => (
                     <Tab
                         key={route.key}

@@ -11,7 +11,7 @@ const describeProgress = ({ direction, completedCount, totalCount }) =>
 export const describeSyncStatus = ({ isEnabled, isSyncing, error, progress, lastSyncAt }, now) => {
     const lastSyncText = lastSyncAt === null ? "Not synced yet" : `Last synced ${formatRelativeTime(lastSyncAt, now)}`;
     if (!isEnabled)
-        return { icon: "cloud-offline-outline", tint: "accent", title: "Sync is off", detail: lastSyncText };
+        return { icon: "cloud-offline-outline", tint: "neutral", title: "Sync is off", detail: lastSyncText };
     if (error && !progress) {
         const cause = error.code === "offline" ? "You're offline." : getErrorMessage(error);
         const detail = `${cause} Your changes are kept on this device. ${lastSyncText}.`;

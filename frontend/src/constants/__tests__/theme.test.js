@@ -1,4 +1,4 @@
-import { ACCENT_IDS, createColors } from "../theme";
+import { ACCENT_IDS, createColors, getTint } from "../theme";
 
 const MIN_CONTRAST_RATIO = 4.5;
 const SURFACES = ["background", "card", "panel", "readerBackground", "accentSoft"];
@@ -42,5 +42,11 @@ describe.each(["light", "dark"])("the %s scheme", (scheme) => {
         })).filter(({ ratio }) => !(ratio >= MIN_CONTRAST_RATIO));
 
         expect(failingPairs).toEqual([]);
+    });
+
+    test.each(ACCENT_IDS)("keeps a letter tile at 4.5:1 with the %s tint", (accentId) => {
+        const { text, soft } = getTint(scheme, accentId);
+
+        expect(getContrastRatio(text, soft)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
     });
 });

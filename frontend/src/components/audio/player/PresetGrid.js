@@ -13,6 +13,7 @@ export const PresetGrid = ({ presets, selectedValue, onSelect }) => {
                     key={value}
                     label={label}
                     variant={value === selectedValue ? "primary" : "secondary"}
+                    accessibilityState={{ selected: value === selectedValue }}
                     onPress={() => onSelect(value)}
                     className={`grow ${widthClass}`}
                 />

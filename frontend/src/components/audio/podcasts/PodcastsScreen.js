@@ -90,10 +90,17 @@ export const PodcastsScreen = () => {
             <IconButton
                 icon="download-outline"
                 variant="filled"
+                iconSize={20}
                 label="Downloads"
                 onPress={() => router.navigate("/downloads")}
             />
-            <IconButton icon="add" variant="primary" label="Add podcast" onPress={() => router.navigate("/add-feed")} />
+            <IconButton
+                icon="add"
+                variant="primary"
+                iconSize={24}
+                label="Add podcast"
+                onPress={() => router.navigate("/add-feed")}
+            />
         </>
     );
 

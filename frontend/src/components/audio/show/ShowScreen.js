@@ -101,7 +101,7 @@ const ShowPage = ({ feed }) => {
                     { label: "Refresh", icon: "refresh", onPress: refreshShow },
                     { label: "Sort, filter and mark played", icon: "filter", onPress: openList },
                     { label: "Podcast settings", icon: "options-outline", onPress: openSettings },
-                    { label: "Edit Feed", icon: "create-outline", onPress: editFeed },
+                    { label: "Edit feed", icon: "create-outline", onPress: editFeed },
                 ]}
                 onClose={closeSheet}
             />
