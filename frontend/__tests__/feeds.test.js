@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Platform, RefreshControl } from "react-native";
 import { createFakeAdapters } from "../dev/fakes/createFakeAdapters";
 import {
     buildFeedResponse,
@@ -159,4 +160,16 @@ test("deleting a failing feed returns to the failing feeds", async () => {
     await pressControl("Delete");
 
     expect(await screen.findByText("All feeds are working")).toBeOnTheScreen();
+});
+
+test("the list can be pulled only while online", async () => {
+    const { adapters } = await renderWithFeeds([GAZETTE]);
+    await findButton("Gazette, 3 unread");
+    const countPullControls = () => screen.container.queryAll(({ type }) => type === "RCTRefreshControl").length;
+    expect(countPullControls()).toBe(1);
+
+    await act(() => adapters.network.setState({ isOnline: false }));
+
+    const isEnabled = Platform.OS === "ios" ? countPullControls() > 0 : RefreshControl.latestRef.props.enabled;
+    expect(isEnabled).toBe(false);
 });

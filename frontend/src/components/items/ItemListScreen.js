@@ -1,5 +1,4 @@
 import { useRouter } from "expo-router";
-import { useAppStatus } from "../../hooks/useAppStatus";
 import { useItemList } from "../../hooks/useItemList";
 import { useFeed } from "../../hooks/useLibrary";
 import { useListRefresh } from "../../hooks/useListRefresh";
@@ -35,7 +34,6 @@ const ExistingListScreen = ({ scope, title }) => {
     const { items, listKey, removeReadItems } = useItemList(scope);
     const [refreshFeeds, isRefreshing] = useListRefresh(scope);
     const feed = useFeed(scope.type === "feed" ? scope.id : null);
-    const isOnline = useAppStatus((status) => status.isOnline);
     const marksReadOnScroll = useSetting("markReadOnScroll");
 
     const refreshList = () => {
@@ -59,9 +57,7 @@ const ExistingListScreen = ({ scope, title }) => {
                     marksReadOnScroll={marksReadOnScroll}
                     header={showsErrorNotice ? <FeedErrorNotice message={feed.lastError} {...commandProps} /> : null}
                     emptyState={<EmptyItemList scope={scope} feedError={feed?.lastError} {...commandProps} />}
-                    refreshControl={
-                        <AppRefreshControl enabled={isOnline} refreshing={isRefreshing} onRefresh={refreshList} />
-                    }
+                    refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={refreshList} />}
                 />
             ) : (
                 <ItemListSkeleton />
