@@ -88,7 +88,7 @@ test.describe("OPML", () => {
         await importOpmlFile(page, buildOpml(urls.map((url) => ({ url, title: "Feed" }))));
 
         await expect(
-            page.getByText("Added 2 feeds. Skipped 1 you already had. 1 couldn't be reached").first(),
+            page.getByText("Added 2 feeds. Skipped 1 you already had. 1 couldn't refresh").first(),
         ).toBeVisible();
     });
 

@@ -9,7 +9,7 @@ const describeImport = ({ addedCount, duplicateCount, invalidCount, failedCount 
         `Added ${formatQuantity(addedCount, "feed")}.`,
         duplicateCount > 0 && `Skipped ${duplicateCount} you already had.`,
         invalidCount > 0 && `Skipped ${invalidCount} without a valid address.`,
-        failedCount > 0 && `${failedCount} couldn't be reached and will be tried again.`,
+        failedCount > 0 && `${failedCount} couldn't refresh and will be tried again.`,
     ]
         .filter(Boolean)
         .join(" ");
