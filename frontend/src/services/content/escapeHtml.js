@@ -7,6 +7,4 @@ export const escapeHtml = (text) => text.replace(/[&<>"']/g, getEntity);
 
 /** Escapes `text` for use as element content only. Three native searches cost less than one pattern scan. */
 export const escapeHtmlText = (text) =>
-    text.includes("&") || text.includes("<") || text.includes(">")
-        ? text.replace(/&/g, "&amp;").replace(/</g, "&lt;").replace(/>/g, "&gt;")
-        : text;
+    text.includes("&") || text.includes("<") || text.includes(">") ? text.replace(/[&<>]/g, getEntity) : text;

@@ -4,10 +4,11 @@ import { decodeDocument } from "../xml/decodeDocument";
 import { runSteps } from "../xml/runSteps";
 import { assignItemIds } from "./parsing/assignItemIds";
 import { detectFeedKind } from "./parsing/detectFeedKind";
+import { MAX_FEED_BYTES } from "./parsing/mapItems";
 import { readJsonFeed } from "./parsing/readJsonFeed";
 import { readXmlFeed } from "./parsing/readXmlFeed";
 
-export const MAX_FEED_BYTES = 50 * 1024 * 1024;
+export { MAX_FEED_BYTES };
 
 function* readFeed(bytes, url, contentType) {
     assertFileSize(bytes.length, MAX_FEED_BYTES);

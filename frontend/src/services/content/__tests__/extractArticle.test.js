@@ -59,6 +59,10 @@ describe("finding the body", () => {
             "sections that share a misleading class",
             `${HEADLINE}<div><div class="page-rail">${OPENING}</div><div class="page-rail">${CLOSING}</div></div>`,
         ],
+        [
+            "a headline that is not a heading",
+            `<div><article>${createParagraphs("Other", 8)}</article></div><article><div class="title">${TITLE}</div>${OPENING}${CLOSING}</article>`,
+        ],
         ["a form around the page", `<form>${createArticle()}</form>`],
         ["a layout table", `<table><tr><td>${TEASER_LINK}<td>${OPENING}${CLOSING}</table>`],
         ["a body hidden until a script runs", `<div hidden>${createArticle()}</div>`],

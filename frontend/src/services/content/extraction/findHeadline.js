@@ -1,4 +1,6 @@
+import { HEADING_TAGS } from "../html/tags";
 import { getVisibleText } from "../html/tree";
+import { TITLE_NAME_PATTERN } from "./markupRules";
 import { getLinkDensity, isSmallSubtree } from "./measurePage";
 
 const MAX_HEADLINE_LENGTH = 300;
@@ -34,18 +36,33 @@ export const createTitleScorer = (titles) => {
     };
 };
 
-/** Returns the heading that best matches the page's title, else the page's only <h1>, else null. */
-export const findHeadline = (nodes, scoreTitle) => {
-    const headings = nodes.filter(
-        (node) => HEADING_BONUSES.has(node.name) && node.textLength > 0 && isSmallSubtree(node),
-    );
+const findBestMatch = (candidates, scoreTitle) => {
     let best = { node: null, score: 0 };
-    for (const node of headings) {
+    for (const node of candidates) {
         const similarity = scoreTitle(getVisibleText(node));
-        const score = similarity + HEADING_BONUSES.get(node.name) - getLinkDensity(node) * LINK_PENALTY;
+        const score = similarity + (HEADING_BONUSES.get(node.name) ?? 0) - getLinkDensity(node) * LINK_PENALTY;
         if (similarity > 0 && score > best.score) best = { node, score };
     }
-    if (best.node) return best.node;
+    return best.node;
+};
+
+const isNamedAsTitle = (node) =>
+    node.linkLength === 0 && (HEADING_TAGS.has(node.name) || TITLE_NAME_PATTERN.test(node.attributes.class ?? ""));
+
+/**
+ * Returns the top-level heading that best matches the page's title, else the page's only <h1>, else another element
+ * that is named as a title and matches, else null.
+ */
+export const findHeadline = (nodes, scoreTitle) => {
+    const hasShortText = (node) =>
+        node.textLength > 0 && node.textLength <= MAX_HEADLINE_LENGTH && isSmallSubtree(node);
+    const headings = nodes.filter((node) => HEADING_BONUSES.has(node.name) && hasShortText(node));
+    const heading = findBestMatch(headings, scoreTitle);
+    if (heading) return heading;
     const topHeadings = headings.filter((node) => node.name === "h1" && node.linkLength === 0);
-    return topHeadings.length === 1 ? topHeadings[0] : null;
+    if (topHeadings.length === 1) return topHeadings[0];
+    return findBestMatch(
+        nodes.filter((node) => hasShortText(node) && isNamedAsTitle(node)),
+        scoreTitle,
+    );
 };

@@ -63,6 +63,8 @@ export const SHARE_URL_PATTERN =
 
 export const CAPTION_NAME_PATTERN = /caption|cutline|bildunterschrift|legende/;
 
+export const TITLE_NAME_PATTERN = /title|titel|titulo|titre|headline/i;
+
 /** The summary that many sites print between the headline and the body. */
 export const STANDFIRST_NAME_PATTERN = /lead|intro|standfirst|teaser|chapo|vorspann|einleitung|abstract|excerpt/i;
 

@@ -3,13 +3,15 @@ import MurmurHash3 from "imurmurhash";
 import { mapInSteps } from "../../xml/runSteps";
 
 const CONTENT_FIELDS = ["title", "link", "enclosureUrl", "publishedAt", "excerptHtml"];
+/** Hashing runs in JavaScript, so the rest of a longer item is represented only by its length. */
+const MAX_HASHED_LENGTH = 100_000;
 
 const getTitleAndDate = ({ title, publishedAt }) =>
     title || publishedAt ? `${title ?? ""}|${publishedAt ?? ""}` : null;
 
 const getContentHash = (item) => {
     const content = JSON.stringify(CONTENT_FIELDS.map((field) => item[field]));
-    return `content:${content.length}:${MurmurHash3(content).result().toString(36)}`;
+    return `content:${content.length}:${MurmurHash3(content.slice(0, MAX_HASHED_LENGTH)).result().toString(36)}`;
 };
 
 /** The sources of an id, best first. An image enclosure comes after the link, since editors replace images. */
@@ -53,5 +55,5 @@ export function* assignItemIds(items) {
         if (pendingItems.length === 0) return;
         pendingItems = yield* assignCandidateIds(pendingItems, getCandidateId, assignedIds);
     }
-    yield* mapInSteps(pendingItems, (item) => (item.id = getContentHash(item)));
+    yield* mapInSteps(pendingItems, (item) => (item.id = getContentHash(item)), 1);
 }

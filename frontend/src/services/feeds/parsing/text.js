@@ -13,6 +13,9 @@ const BODY_MARKUP_PATTERN = /<\/[a-z]|<(?:a|audio|br|div|embed|hr|iframe|img|li|
 const ESCAPED_MARKUP_PATTERN = /^&lt;[a-z][^]*&gt;$/i;
 const CDATA_WRAPPER_PATTERN = /^<!\[CDATA\[([^]*)\]\]>$/;
 
+/** A book chapter has a tenth of this. Converting plain text takes far more time and memory than keeping HTML. */
+const MAX_PLAIN_TEXT_LENGTH = 500_000;
+
 /** Removes a CDATA wrapper that the publisher escaped together with its content. */
 const unwrapCdata = (text) => (text.startsWith("<![") ? text.replace(CDATA_WRAPPER_PATTERN, "$1") : text);
 
@@ -30,13 +33,13 @@ export const convertToPlainText = (rawText) => {
 /** Converts a string that is known to be HTML to one line of plain text. */
 export const convertHtmlToPlainText = (html) => normalizeText(decodeHTML(removeTags(html)));
 
-const convertLineBreaks = (html) => html.replace(/\n[^\S\n]*\n\s*/g, "</p><p>").replace(/\n\s*/g, "<br>");
+const convertLineBreaks = (whitespace) => (whitespace.includes("\n", 1) ? "</p><p>" : "<br>");
 
 /** Converts plain text to HTML with the same paragraphs and line breaks. */
 export const convertTextToHtml = (text) => {
     if (!text) return "";
-    const html = escapeHtmlText(text);
-    return `<p>${html.includes("\n") ? convertLineBreaks(html) : html}</p>`;
+    const html = escapeHtmlText(text.slice(0, MAX_PLAIN_TEXT_LENGTH));
+    return `<p>${html.includes("\n") ? html.replace(/\n\s*/g, convertLineBreaks) : html}</p>`;
 };
 
 /** Converts a body to HTML. It may be HTML, HTML that was escaped twice, or plain text with entities. */
