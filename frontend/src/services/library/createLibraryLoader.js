@@ -1,4 +1,6 @@
 import { createYielder } from "../../utils/createYielder";
+import { getItemFileNames } from "../storage/createArticleFiles";
+import { forgetArticleFiles } from "./forgetArticleFiles";
 import { createFeedRecord, isCountedAsUnread, NO_VALIDATORS } from "./records";
 
 /** The start-up steps that follow the first render: loading items, and repairing what an interruption left. */
@@ -20,11 +22,11 @@ export const createLibraryLoader = ({ library, duplicateIndex, unreadCounts, fil
         for (const feedId of new Set([...items.getPartitionIds(), ...feeds.getAll().map((feed) => feed.id)])) {
             if (!feeds.get(feedId)) addRecoveryFeed(feedId);
             let unreadCount = 0;
-            for (const item of items.getPartition(feedId)) {
+            items.getPartition(feedId).forEach((item) => {
                 duplicateIndex.indexItem(item);
                 if (isCountedAsUnread(item)) unreadCount++;
                 if (item.fullTextState === "pending") pendingItemKeys.push(item.key);
-            }
+            });
             unreadCounts.setUnreadCount(feedId, unreadCount);
             await yieldIfDue();
         }
@@ -37,16 +39,7 @@ export const createLibraryLoader = ({ library, duplicateIndex, unreadCounts, fil
     const forgetMissingFiles = async (listedItems, presentFileNames) => {
         const isMissing = (fileName) => fileName !== null && !presentFileNames.has(fileName);
         const damagedItems = listedItems.filter((item) => isMissing(item.excerptFile) || isMissing(item.fullFile));
-        for (const { key, feedId, excerptFile, fullFile } of damagedItems) {
-            // A file that the item has been given since the listing is present.
-            if (isMissing(fullFile) && items.get(key)?.fullFile === fullFile) {
-                items.update(key, { fullFile: null, fullTextState: "none" });
-            }
-            if (isMissing(excerptFile) && items.get(key)?.excerptFile === excerptFile) {
-                items.update(key, { excerptFile: null });
-                feeds.update(feedId, NO_VALIDATORS);
-            }
-        }
+        for (const item of damagedItems) forgetArticleFiles(library, item.key, getItemFileNames(item).filter(isMissing));
         if (damagedItems.length > 0) await library.flush();
     };
 

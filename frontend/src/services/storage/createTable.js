@@ -74,11 +74,11 @@ export const createTable = ({ name, keyField, getPartitionId = () => "all" }) =>
     const loadChunk = (partitionId, index, records) => {
         // An interrupted split leaves a record in two chunks. The later chunk has the newer version.
         const canRepeat = chunksByPartitionId.has(partitionId);
-        for (const record of records) {
+        records.forEach((record) => {
             const key = record[keyField];
             if (canRepeat && recordsByKey.has(key)) replaceRecord(recordsByKey.get(key));
             recordsByKey.set(key, record);
-        }
+        });
         addChunk(partitionId, records, index);
     };
 
