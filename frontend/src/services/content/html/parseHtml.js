@@ -5,7 +5,7 @@ import { throwTooDeep, throwTooManyElements } from "../../../utils/markupLimits"
 import { createTreeBuilder } from "./createTreeBuilder";
 import { createNameSet } from "./tags";
 
-/** Bounds the memory of a tree. Attributes and runs of text count as elements. Large news pages have up to 50,000. */
+/** Bounds the memory of a tree. Attributes and runs of text count as elements. The largest real pages have about 50,000. */
 export const MAX_HTML_ELEMENT_COUNT = 200_000;
 
 const CHUNK_LENGTH = 16 * 1024;
