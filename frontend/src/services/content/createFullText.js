@@ -1,4 +1,5 @@
 import { createAppError } from "../../utils/createAppError";
+import { forgetArticleFiles } from "../library/forgetArticleFiles";
 import { isEpisode } from "../library/records";
 import { normalizeText } from "../search/matchText";
 import { serializeArticle } from "../storage/createArticleFiles";
@@ -82,16 +83,25 @@ export const createFullText = ({ library, httpClient, filters, textIndex, connec
         if (next?.saved && previous?.saved === false) Promise.resolve(next.key).then(ensureFullText);
     });
 
-    const readArticleIfPossible = (fileName) => articleFiles.readArticle(fileName).catch(() => null);
+    /** Resolves to null when `fileName` cannot be read. A missing or damaged file is forgotten; an I/O error may pass. */
+    const readArticleIfPossible = async (itemKey, fileName) => {
+        try {
+            const content = await articleFiles.readArticle(fileName);
+            if (fileName && !content) forgetArticleFiles(library, itemKey, [fileName]);
+            return content;
+        } catch {
+            return null;
+        }
+    };
 
     /**
      * Returns the unsanitized `{ html, baseUrl, isFullText, chapters?, chaptersUrl? }` of `item`: its full text, unless
      * `prefersFeedText`; else the feed's text; else, when neither can be read, its summary.
      */
     const readContent = async (item, { prefersFeedText = false } = {}) => {
-        const fullContent = prefersFeedText ? null : await readArticleIfPossible(item.fullFile);
+        const fullContent = prefersFeedText ? null : await readArticleIfPossible(item.key, item.fullFile);
         if (fullContent) return { ...fullContent, isFullText: true };
-        const feedContent = await readArticleIfPossible(item.excerptFile);
+        const feedContent = await readArticleIfPossible(item.key, item.excerptFile);
         return {
             ...(feedContent ?? { html: `<p>${escapeHtml(item.summary)}</p>`, baseUrl: item.link }),
             isFullText: false,

@@ -39,7 +39,8 @@ export const createLibraryLoader = ({ library, duplicateIndex, unreadCounts, fil
     const forgetMissingFiles = async (listedItems, presentFileNames) => {
         const isMissing = (fileName) => fileName !== null && !presentFileNames.has(fileName);
         const damagedItems = listedItems.filter((item) => isMissing(item.excerptFile) || isMissing(item.fullFile));
-        for (const item of damagedItems) forgetArticleFiles(library, item.key, getItemFileNames(item).filter(isMissing));
+        for (const item of damagedItems)
+            forgetArticleFiles(library, item.key, getItemFileNames(item).filter(isMissing));
         if (damagedItems.length > 0) await library.flush();
     };
 

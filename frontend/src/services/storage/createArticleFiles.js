@@ -42,25 +42,28 @@ export const createArticleFiles = ({ fileStorage, items }) => {
         return writeText(`${ARTICLE_DIRECTORY}/${fileName}`, text);
     };
 
-    const readText = async (fileName) => {
+    const readText = async (directory, fileName) => {
         try {
-            return (
-                (await fileStorage.readText(`${ARTICLE_DIRECTORY}/${fileName}`)) ??
-                (await fileStorage.readText(`${SAVED_DIRECTORY}/${fileName}`))
-            );
+            return await fileStorage.readText(`${directory}/${fileName}`);
         } catch (cause) {
             throw createAppError("read-failed", `Reading file "${fileName}" failed`, { cause });
         }
     };
 
     /**
-     * Returns the content in `fileName`, or null when `fileName` is null or the file is missing or damaged. Rejects
+     * Returns the content in `fileName`, or null when `fileName` is null or every copy is missing or damaged. Rejects
      * with "read-failed" when the file exists but cannot be read now.
      */
-    const readArticle = async (fileName) => (fileName ? parseArticle(await readText(fileName)) : null);
+    const readArticle = async (fileName) => {
+        if (!fileName) return null;
+        return (
+            parseArticle(await readText(ARTICLE_DIRECTORY, fileName)) ??
+            parseArticle(await readText(SAVED_DIRECTORY, fileName))
+        );
+    };
 
     const copyToSavedDirectory = async (fileName) => {
-        const text = getOwner(fileName)?.saved ? await readText(fileName) : null;
+        const text = getOwner(fileName)?.saved ? await readText(ARTICLE_DIRECTORY, fileName) : null;
         if (text !== null) await writeText(`${SAVED_DIRECTORY}/${fileName}`, text);
     };
 

@@ -142,6 +142,14 @@ test("an item whose file cannot be read shows its escaped summary", async () => 
     expect(await app.readHtml("Story")).toMatch(/^<p>1 &lt; 2 Plain/);
 });
 
+test("a damaged file of a saved article is read from its backup copy", async () => {
+    await app.subscribe([{ title: "Story", html: buildParagraphs(6) }]);
+    await app.saveItem("Story");
+    const html = await app.readHtml("Story");
+    await app.adapters.fileStorage.writeText(`articles/${app.getItem("Story").excerptFile}`, "{");
+    expect(await app.readHtml("Story")).toBe(html);
+});
+
 describe("when the publisher edits an item", () => {
     beforeEach(async () => {
         await app.subscribe([buildExcerpt("Story")]);
@@ -166,7 +174,7 @@ describe("when the publisher edits an item", () => {
 
     test("a filter that matches only the full text still hides it", async () => {
         await app.filters.addFilter({ term: "whole story" });
-        await app.republish([buildExcerpt("Story", { author: "Ada" })]);
+        await app.republish([buildExcerpt("Story", { author: "City Desk" })]);
         expect(app.listTitles()).toEqual([]);
     });
 });

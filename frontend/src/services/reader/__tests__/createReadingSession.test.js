@@ -187,6 +187,23 @@ describe("full text", () => {
         expect(page.get(0)).not.toContain(CLOSING_SENTENCE);
     });
 
+    test.each([
+        ["fullFile", EXCERPT],
+        ["excerptFile", { html: buildParagraphs(20) }],
+    ])("Load full article replaces a missing %s", async (fieldName, item) => {
+        const { adapters, getItem, openReader } = await createLibrary([item]);
+        adapters.fetch.setResponse(getArticleUrl(1), FULL_PAGE);
+        (await openReader()).leave();
+        await adapters.fileStorage.deleteFile(`articles/${getItem(0)[fieldName]}`);
+
+        const { session, page } = await openReader();
+        expect(session.store.getState().isShowingFullText).toBe(false);
+        await session.showFullText();
+
+        await waitUntil(() => getItem(0).fullTextState === "done");
+        expect(page.get(0)).toContain(CLOSING_SENTENCE);
+    });
+
     test("the feed's text stays when the extraction is shorter", async () => {
         const { adapters, openReader } = await createLibrary([{ html: buildParagraphs(20) }]);
         adapters.fetch.setResponse(getArticleUrl(1), FULL_PAGE);
