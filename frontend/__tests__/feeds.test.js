@@ -88,7 +88,7 @@ test("the subtitle gives the time since the last refresh", async () => {
     expect(await screen.findByText("Updated 6 min ago")).toBeOnTheScreen();
 });
 
-test("the subtitle says when sync is paused", async () => {
+test("a paused sync is shown with a link to its cause", async () => {
     const adapters = createFakeAdapters({ config: { appVersion: "1.0.0", syncServerUrl: "https://sync.example" } });
     adapters.fetch.setDefaultResponse(createServerResponder(createSyncServer({ clock: adapters.clock })));
 
@@ -105,6 +105,8 @@ test("the subtitle says when sync is paused", async () => {
     });
 
     expect(await screen.findByText("Sync paused")).toBeOnTheScreen();
+    await pressControl("Details");
+    expect(screen.getByText(/answered with an error \(503\)/)).toBeOnTheScreen();
 });
 
 test("Refresh fetches every feed except the manual ones", async () => {

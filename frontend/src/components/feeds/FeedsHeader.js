@@ -7,6 +7,7 @@ import { useRefreshAction } from "../../hooks/useRefreshAction";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { formatRelativeTime } from "../../utils/formatDate";
 import { formatCount } from "../../utils/formatNumber";
+import { Banner } from "../common/Banner";
 import { IconButton } from "../common/IconButton";
 import { ProgressBar } from "../common/ProgressBar";
 import { TabHeader } from "../common/TabHeader";
@@ -28,7 +29,7 @@ export const FeedsHeader = ({ feeds }) => {
 
     const subtitle = isRefreshing
         ? `Refreshing ${formatCount(completedCount + 1)} of ${formatCount(totalCount)}…`
-        : [describeLastRefresh(feeds, now), isSyncPaused && "Sync paused"].filter(Boolean).join(" · ");
+        : [describeLastRefresh(feeds, now), isSyncPaused && !isOnline && "Sync paused"].filter(Boolean).join(" · ");
 
     const actions = (
         <>
@@ -64,16 +65,28 @@ export const FeedsHeader = ({ feeds }) => {
     );
 
     return (
-        <View>
-            <TabHeader title="Feeds" subtitle={subtitle} actions={actions} />
-            {isRefreshing && (
-                <ProgressBar
-                    label="Refreshing feeds"
-                    progress={completedCount / totalCount}
-                    height={2}
-                    className="absolute inset-x-4 bottom-1.5"
+        <>
+            <View>
+                <TabHeader title="Feeds" subtitle={subtitle} actions={actions} />
+                {isRefreshing && (
+                    <ProgressBar
+                        label="Refreshing feeds"
+                        progress={completedCount / totalCount}
+                        height={2}
+                        className="absolute inset-x-4 bottom-1.5"
+                    />
+                )}
+            </View>
+            {/* Offline, a pause needs no action, so the subtitle states it. */}
+            {isSyncPaused && isOnline && (
+                <Banner
+                    tone="warning"
+                    icon="sync-outline"
+                    message="Sync paused"
+                    action={{ label: "Details", onPress: () => router.push("/settings/sync") }}
+                    className="mx-4 mb-3"
                 />
             )}
-        </View>
+        </>
     );
 };
