@@ -1,9 +1,9 @@
 import { execFileSync } from "node:child_process";
 
 import { startFlaskServer } from "../dev/syncServer/startFlaskServer.mjs";
-import { getField } from "./support/feedActions.js";
 import { buildStories, getFeedRoute, getReadTitles, getRow, subscribeToItems, swipeRow } from "./support/itemRows.js";
 import { getButton, getEpisodeRow, openShow, SHOW_TITLE, subscribeToShow } from "./support/listening.js";
+import { openSyncSettings, pairDevices, syncNow } from "./support/sync.js";
 import { expect, test } from "./support/test.js";
 
 const FILTER_TERM = "horoscope";
@@ -15,34 +15,6 @@ test.beforeAll(async () => {
 });
 
 test.afterAll(() => server.stop());
-
-const openSyncSettings = (device) => {
-    device.config.syncServerUrl = server.url;
-    return device.open("/settings/sync");
-};
-
-const pairDevices = async (first, second) => {
-    await openSyncSettings(first);
-    await getButton(first.page, "Create a sync key").click();
-    await getButton(first.page, /^Add a device/).click();
-    await getButton(first.page, "Copy key").click();
-    const syncKey = await first.evaluate(({ adapters }) => adapters.clipboard.getText());
-
-    await openSyncSettings(second);
-    await getButton(second.page, "I have a key").click();
-    await getField(second.page, "Sync key").fill(syncKey);
-    await getButton(second.page, "Join").click();
-    await expect(second.page.getByRole("dialog")).toContainText(server.url);
-    await getButton(second.page, "Join and merge").click();
-    await expect(second.page.getByText("Sync is on")).toBeVisible();
-};
-
-const syncNow = async (device) => {
-    await openSyncSettings(device);
-    await getButton(device.page, "Sync now").click();
-    await device.evaluate(({ services }) => services.sync.waitUntilIdle());
-    await expect(device.page.getByText("Sync is on")).toBeVisible();
-};
 
 /** Returns a dump of the database, followed by the decoded bytes of everything in it that is hex or base64. */
 const dumpDatabase = () => {
@@ -61,7 +33,7 @@ test("a subscription, a save, a read state and a position arrive, and the server
 }) => {
     test.slow();
     const tablet = await openDevice();
-    await pairDevices(app, tablet);
+    await pairDevices(app, tablet, server.url);
 
     const items = buildStories([1, 2]);
     await app.open(await subscribeToItems({ app, site }, { host: "gazette", title: "Gazette", items }));
@@ -96,7 +68,7 @@ test("a subscription, a save, a read state and a position arrive, and the server
 
 test("deleting the data on the server turns sync off on the other device", async ({ app, page, openDevice }) => {
     const tablet = await openDevice();
-    await pairDevices(app, tablet);
+    await pairDevices(app, tablet, server.url);
 
     await openSyncSettings(app);
     await getButton(page, "Delete data on the server").click();
