@@ -24,19 +24,18 @@ const loadListeningHistory = async (app) => {
     });
 };
 
-test("empty listening screens", async ({ app, page }) => {
-    const screens = [
-        ["/podcasts", "No podcasts yet", "podcasts-empty"],
-        ["/downloads", "No downloads", "downloads-empty"],
-        ["/player", "Nothing playing", "player-empty"],
-        ["/episode/deleted", "Episode not found", "episode-missing"],
-    ];
-    for (const [route, heading, name] of screens) {
+for (const [route, heading, name] of [
+    ["/podcasts", "No podcasts yet", "podcasts-empty"],
+    ["/downloads", "No downloads", "downloads-empty"],
+    ["/player", "Nothing playing", "player-empty"],
+    ["/episode/deleted", "Episode not found", "episode-missing"],
+]) {
+    test(`empty listening screen: ${heading}`, async ({ app, page }) => {
         await app.open(route);
         await expect(page.getByRole("heading", { name: heading })).toBeVisible();
         await app.captureScreen(name);
-    }
-});
+    });
+}
 
 test("Podcasts tab", async ({ app, page }) => {
     await loadListeningHistory(app);
@@ -54,8 +53,8 @@ test("Podcasts tab", async ({ app, page }) => {
     await app.captureScreen("podcasts-shows");
 });
 
-test("show and episode", async ({ app, page }) => {
-    const itemKey = await loadListeningHistory(app);
+test("show", async ({ app, page }) => {
+    await loadListeningHistory(app);
     await openShow(app, "Night Signal");
     await expect(page.getByRole("heading", { name: "Episodes", exact: true })).toBeVisible();
     await app.captureScreen("show");
@@ -63,7 +62,10 @@ test("show and episode", async ({ app, page }) => {
     await getButton(page, "Podcast settings").click();
     await page.getByRole("switch", { name: "Custom speed" }).click();
     await app.captureScreen("show-settings");
+});
 
+test("episode", async ({ app, page }) => {
+    const itemKey = await loadListeningHistory(app);
     await app.open(`/episode/${itemKey}`);
     await expect(page.getByRole("heading", { name: "Chapters" })).toBeVisible();
     await app.captureScreen("episode");
@@ -77,6 +79,14 @@ test("Player", async ({ app, page }) => {
     await expect(getButton(page, /^Chapters, /)).toBeVisible();
     await app.captureScreen("player");
 
+    await getButton(page, "Show queue").click();
+    await app.captureScreen("player-queue");
+});
+
+test("Player while it waits or fails", async ({ app, page }) => {
+    await loadListeningHistory(app);
+    await app.open("/player");
+    await expect(getButton(page, /^Chapters, /)).toBeVisible();
     // These states are too brief to capture, so they are written to the store.
     const setPlaybackState = (state) =>
         app.evaluate(({ services }, fields) => services.playback.store.setState(fields), state);
@@ -84,9 +94,6 @@ test("Player", async ({ app, page }) => {
     await app.captureScreen("player-buffering");
     await setPlaybackState({ status: "paused", silenceStatus: "failed", silenceError: { code: "silence-too-large" } });
     await app.captureScreen("player-silence-failed");
-
-    await getButton(page, "Show queue").click();
-    await app.captureScreen("player-queue");
 });
 
 test("Player sheets", async ({ app, page }) => {

@@ -12,7 +12,14 @@ const serveEmptyDataSet = (site) => {
 
 const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
-test("sync set-up and joining", async ({ app, page, site }) => {
+const turnOnSync = async ({ app, page, site }) => {
+    serveEmptyDataSet(site);
+    await app.open("/settings/sync");
+    await pressButton(page, "Create a sync key");
+    await expect(page.getByText("Sync is on")).toBeVisible();
+};
+
+test("sync set-up and joining", async ({ app, page }) => {
     await app.open("/settings/sync");
     await expect(page.getByText("One library, every device")).toBeVisible();
     await app.captureScreen("sync-setup");
@@ -22,7 +29,9 @@ test("sync set-up and joining", async ({ app, page, site }) => {
     await pressButton(page, "Join");
     await expect(page.getByText("That key has a typo")).toBeVisible();
     await app.captureScreen("sync-join-mistyped");
+});
 
+test("sync by a join link, and without its key", async ({ app, page, site }) => {
     serveEmptyDataSet(site);
     await app.open(`/join-sync?key=${TEST_SYNC_KEY}&server=${SERVER_URL}`);
     await pressButton(page, "Join");
@@ -37,17 +46,22 @@ test("sync set-up and joining", async ({ app, page, site }) => {
     await app.captureScreen("sync-key-missing");
 });
 
-test("sync status", async ({ app, page, site }) => {
-    serveEmptyDataSet(site);
-    await app.open("/settings/sync");
-    await pressButton(page, "Create a sync key");
-    await expect(page.getByText("Sync is on")).toBeVisible();
+test("sync on", async ({ app, page, site }) => {
+    await turnOnSync({ app, page, site });
     await app.captureScreen("sync-on");
 
     await page.getByRole("button", { name: "Add a device" }).click();
     await app.captureScreen("sync-key");
     await pressButton(page, "Close");
 
+    const progress = { direction: "push", completedCount: 1500, totalCount: 4210 };
+    await app.evaluate(({ services }, state) => services.sync.runStore.setState(state), { isSyncing: true, progress });
+    await expect(page.getByRole("progressbar", { name: "Sync progress" })).toBeVisible();
+    await app.captureScreen("sync-progress");
+});
+
+test("sync paused and off", async ({ app, page, site }) => {
+    await turnOnSync({ app, page, site });
     site.setRoute(`${SERVER_URL}/sync/pull`, { status: 503 });
     await pressButton(page, "Sync now");
     await expect(page.getByRole("heading", { name: "Sync paused" })).toBeVisible();

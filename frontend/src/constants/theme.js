@@ -116,13 +116,16 @@ export const SERIF_FONT_FAMILY = "Literata-Regular";
 
 /** `maxScale` caps system text scaling, so that large styles stay near the size of body text at 200%. */
 export const TEXT_VARIANTS = {
-    title: { fontSize: 32, lineHeight: 38, letterSpacing: -0.8, weight: "semibold", maxScale: 1.4 },
+    title: { fontSize: 32, lineHeight: 38, letterSpacing: -0.8, weight: "semibold", maxScale: 1.3 },
     headline: { fontSize: 24, lineHeight: 30, letterSpacing: -0.5, weight: "semibold", maxScale: 1.6 },
     heading: { fontSize: 20, lineHeight: 26, letterSpacing: -0.35, weight: "semibold", maxScale: 1.8 },
     body: { fontSize: 16, lineHeight: 22, letterSpacing: -0.18, weight: "regular", maxScale: 2 },
     secondary: { fontSize: 14, lineHeight: 20, letterSpacing: -0.08, weight: "regular", maxScale: 2 },
     caption: { fontSize: 12, lineHeight: 16, letterSpacing: 0, weight: "regular", maxScale: 2 },
 };
+
+/** The limit of the text scale in headers and bars, which do not scroll and must leave room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.25;
 
 // Bright fills, which take black text, are mixed in more weakly so that muted text stays legible on the result.
 const getSoftTintRatio = (scheme, { onFill }) => {

@@ -35,7 +35,7 @@ const Details = ({ source, text, isError, progress, badges }) => (
                 {source}
             </AppText>
         )}
-        <View className={`shrink flex-row items-center gap-1.5 ${progress === null ? "w-auto" : "w-full"}`}>
+        <View className={`shrink flex-row items-center gap-1.5 ${progress === null ? "" : "w-full"}`}>
             {progress !== null && <ProgressBar progress={progress} className="min-w-6 max-w-24 flex-1" />}
             <AppText variant="caption" color={isError ? "danger" : "textMuted"} isTabular className="shrink">
                 {text}

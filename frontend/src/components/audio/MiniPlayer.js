@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { View } from "react-native";
 import { SKIP_FORWARD_SEC } from "../../constants/playback";
+import { MAX_BAR_FONT_SCALE } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useFeed } from "../../hooks/useLibrary";
 import { useCurrentEpisode, usePlayback } from "../../hooks/usePlayback";
@@ -15,7 +16,6 @@ import { EpisodeArtwork } from "./EpisodeArtwork";
 import { PlayButton } from "./PlayButton";
 
 const PROGRESS_STEP_COUNT = 500;
-const MAX_FONT_SCALE = 1.4;
 
 // Quantizing the selection avoids renders for movements of less than a pixel.
 const selectProgress = ({ positionSec, durationSec }) =>
@@ -49,14 +49,14 @@ const MiniPlayerBar = ({ item, bottomInset }) => {
                 >
                     <EpisodeArtwork item={item} size={48} />
                     <View className="flex-1">
-                        <AppText weight="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                        <AppText weight="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                             {title}
                         </AppText>
                         <AppText
                             variant="secondary"
                             color={errorMessage ? "danger" : "textMuted"}
                             numberOfLines={1}
-                            maxFontSizeMultiplier={MAX_FONT_SCALE}
+                            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                         >
                             {subtitle}
                         </AppText>

@@ -1,7 +1,11 @@
 import { View } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
+
+// Up to three banners stay above a screen's scrolling content.
+const MAX_FONT_SCALE = 1.5;
 
 const TONES = {
     neutral: { background: "bg-panel", color: "textSecondary", icon: "information-circle-outline", role: "status" },
@@ -12,16 +16,24 @@ const TONES = {
 /** An inline notice. `action` is `{ label, onPress }`. */
 export const Banner = ({ message, tone = "neutral", icon = TONES[tone].icon, action, className = "" }) => {
     const { background, color, role } = TONES[tone];
+    const isLargeText = useIsLargeText();
+    const layoutClasses = isLargeText ? "items-end" : "flex-row items-center gap-2";
 
     return (
-        <View role={role} className={`flex-row items-center gap-2 rounded-button pl-3 ${background} ${className}`}>
-            <Icon name={icon} size={18} color={color} />
-            <AppText variant="secondary" weight="medium" color={color} className="flex-1 py-2 pr-2">
+        <View role={role} className={`rounded-button pl-3 ${layoutClasses} ${background} ${className}`}>
+            {!isLargeText && <Icon name={icon} size={18} color={color} />}
+            <AppText
+                variant="secondary"
+                weight="medium"
+                color={color}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                className={`py-2 pr-2 ${isLargeText ? "w-full" : "flex-1"}`}
+            >
                 {message}
             </AppText>
             {action && (
                 <Touchable className="min-h-touch min-w-touch justify-center px-3" onPress={action.onPress}>
-                    <AppText variant="secondary" weight="semibold">
+                    <AppText variant="secondary" weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                         {action.label}
                     </AppText>
                 </Touchable>

@@ -1,5 +1,6 @@
 import { ScrollView, View } from "react-native";
 import { useDeferredAction } from "../../hooks/useDeferredAction";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { AppModal } from "./AppModal";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -18,6 +19,7 @@ export const ConfirmationDialog = ({
     onClose,
 }) => {
     const { deferAction, runDeferredAction } = useDeferredAction();
+    const isLargeText = useIsLargeText();
 
     const handleConfirm = () => {
         deferAction(onConfirm);
@@ -32,8 +34,14 @@ export const ConfirmationDialog = ({
                     contentContainerClassName="items-center px-5 pt-6"
                     alwaysBounceVertical={false}
                 >
-                    <IconTile icon={icon} tint={isDestructive ? "danger" : "accent"} size={56} isRound />
-                    <AppText role="heading" variant="heading" className="mt-4 max-w-full text-center">
+                    {!isLargeText && (
+                        <IconTile icon={icon} tint={isDestructive ? "danger" : "accent"} size={56} isRound />
+                    )}
+                    <AppText
+                        role="heading"
+                        variant="heading"
+                        className={`max-w-full text-center ${isLargeText ? "mt-0" : "mt-4"}`}
+                    >
                         {title}
                     </AppText>
                     <AppText variant="secondary" color="textSecondary" className="mt-2 max-w-full text-center">

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { MAX_BAR_FONT_SCALE } from "../../constants/theme";
 import { useGoBack } from "../../hooks/useGoBack";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -12,12 +13,23 @@ export const DetailHeader = ({ title, subtitle, actions, backIcon = "chevron-bac
             <IconButton icon={backIcon} iconSize={26} label={backLabel} onPress={onBack ?? goBack} />
             <View className="flex-1 px-1">
                 {Boolean(title) && (
-                    <AppText role="heading" variant={subtitle ? "body" : "heading"} weight="semibold" numberOfLines={1}>
+                    <AppText
+                        role="heading"
+                        variant={subtitle ? "body" : "heading"}
+                        weight="semibold"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                    >
                         {title}
                     </AppText>
                 )}
                 {Boolean(subtitle) && (
-                    <AppText variant="caption" color="textMuted" numberOfLines={1}>
+                    <AppText
+                        variant="caption"
+                        color="textMuted"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                    >
                         {subtitle}
                     </AppText>
                 )}

@@ -1,4 +1,5 @@
 import { ScrollView, View } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { IconTile } from "./IconTile";
@@ -8,9 +9,10 @@ import { IconTile } from "./IconTile";
  * another scroll view.
  */
 export const EmptyState = ({ icon, tint, title, message, action, secondaryAction, isInline = false }) => {
+    const isLargeText = useIsLargeText();
     const content = (
-        <View className="w-full max-w-[380px] items-center self-center px-8 py-8">
-            <IconTile icon={icon} tint={tint} size={80} isRound />
+        <View className={`w-full items-center self-center ${isLargeText ? "max-w-[560px] p-4" : "max-w-[380px] p-8"}`}>
+            <IconTile icon={icon} tint={tint} size={isLargeText ? 56 : 80} isRound />
             <AppText role="heading" aria-level={2} variant="headline" className="mt-5 max-w-full text-center">
                 {title}
             </AppText>

@@ -33,7 +33,7 @@ export const Pill = ({
             aria-checked={isSelected}
             aria-busy={isLoading}
             onPress={isLoading ? undefined : onPress}
-            className={`min-h-touch min-w-touch max-w-full justify-center ${className}`}
+            className={`min-h-touch min-w-touch max-w-full justify-center py-1 ${className}`}
             {...touchableProps}
         >
             <View

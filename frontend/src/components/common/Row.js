@@ -7,12 +7,11 @@ import { Touchable } from "./Touchable";
 
 // The separator lies just outside the top edge, so that a Card clips the one above its first row.
 const SEPARATOR_STYLE = { position: "absolute", top: -StyleSheet.hairlineWidth, left: 0, right: 0 };
-const CONTENT_CLASSES = "min-h-[52px] flex-1 flex-row items-center gap-3 pl-4";
 
 /**
  * A list row. `leading` and `accessory` are decorative elements inside the touch target; `trailing` is rendered
  * outside it, so it may contain controls. Remaining props go to the Touchable; pass `label` when an accessory
- * carries information.
+ * carries information. Large text moves `value` and `trailing` below the text.
  */
 export const Row = ({
     title,
@@ -31,6 +30,8 @@ export const Row = ({
     ...touchableProps
 }) => {
     const isLargeText = useIsLargeText();
+    const lineLimit = isLargeText ? undefined : numberOfLines;
+    const contentClasses = `min-h-[52px] flex-row items-center gap-3 pl-4 ${isLargeText ? "" : "flex-1"}`;
     const hasValue = value !== undefined && value !== null;
     const defaultLabel = [title, subtitle, hasValue && String(value)].filter(Boolean).join(", ");
     const valueText = hasValue && (
@@ -50,11 +51,11 @@ export const Row = ({
             <View className={`flex-1 flex-row items-center gap-2 self-stretch py-2.5 ${trailing ? "pr-2" : "pr-4"}`}>
                 {hasSeparator && <Divider style={SEPARATOR_STYLE} />}
                 <View className="flex-1">
-                    <AppText color={titleColor} weight={titleWeight} numberOfLines={numberOfLines}>
+                    <AppText color={titleColor} weight={titleWeight} numberOfLines={lineLimit}>
                         {title}
                     </AppText>
                     {Boolean(subtitle) && (
-                        <AppText variant="secondary" color="textMuted" numberOfLines={numberOfLines}>
+                        <AppText variant="secondary" color="textMuted" numberOfLines={lineLimit}>
                             {subtitle}
                         </AppText>
                     )}
@@ -68,17 +69,17 @@ export const Row = ({
     );
 
     return (
-        <View className="flex-row">
+        <View className={isLargeText ? "flex-col" : "flex-row"}>
             {touchableProps.onPress ? (
-                <Touchable label={defaultLabel} feedback="highlight" className={CONTENT_CLASSES} {...touchableProps}>
+                <Touchable label={defaultLabel} feedback="highlight" className={contentClasses} {...touchableProps}>
                     {content}
                 </Touchable>
             ) : (
-                <View className={CONTENT_CLASSES}>{content}</View>
+                <View className={contentClasses}>{content}</View>
             )}
             {trailing && (
-                <View className="flex-row items-center pr-3">
-                    {hasSeparator && <Divider style={SEPARATOR_STYLE} />}
+                <View className={`flex-row items-center pr-3 ${isLargeText ? "pb-2 pl-3" : ""}`}>
+                    {hasSeparator && !isLargeText && <Divider style={SEPARATOR_STYLE} />}
                     {trailing}
                 </View>
             )}

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { AppTextInput } from "./AppTextInput";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -16,7 +17,7 @@ export const SearchField = ({
         <AppTextInput
             role="searchbox"
             aria-label={label}
-            placeholder={placeholder}
+            placeholder={useIsLargeText() ? "Search" : placeholder}
             value={value}
             onChangeText={onChangeText}
             autoCapitalize="none"

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { Animated, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SPACING } from "../../constants/theme";
+import { MAX_BAR_FONT_SCALE, SPACING } from "../../constants/theme";
 import { AppModal } from "./AppModal";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -37,11 +37,21 @@ const SheetPanel = ({ title, subtitle, footer, isPadded, onClose, children }) =>
                     <View className="mt-2 h-1 w-9 self-center rounded-full bg-track" />
                     <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2.5 pt-2">
                         <View className="flex-1">
-                            <AppText role="heading" variant="heading" numberOfLines={2}>
+                            <AppText
+                                role="heading"
+                                variant="heading"
+                                numberOfLines={3}
+                                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                            >
                                 {title}
                             </AppText>
                             {Boolean(subtitle) && (
-                                <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+                                <AppText
+                                    variant="secondary"
+                                    color="textMuted"
+                                    numberOfLines={2}
+                                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                                >
                                     {subtitle}
                                 </AppText>
                             )}

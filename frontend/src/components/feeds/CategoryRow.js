@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 import { View } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useUnreadTotal } from "../../hooks/useLibrary";
 import { formatCount } from "../../utils/formatNumber";
 import { AppText } from "../common/AppText";
@@ -10,6 +11,7 @@ import { Touchable } from "../common/Touchable";
 /** The top of a category's card: the chevron collapses it, and the name opens its timeline. */
 export const CategoryRow = ({ group, isCollapsed, onToggle }) => {
     const router = useRouter();
+    const isLargeText = useIsLargeText();
     const unreadCount = useUnreadTotal(group.feeds);
     const openTimeline = () =>
         router.push({ pathname: "/items", params: { scope: "category", id: group.categoryId ?? undefined } });
@@ -34,7 +36,7 @@ export const CategoryRow = ({ group, isCollapsed, onToggle }) => {
                     className="flex-1 flex-row items-center gap-2 py-2.5 pr-4"
                     onPress={openTimeline}
                 >
-                    <AppText weight="semibold" numberOfLines={2} className="flex-1">
+                    <AppText weight="semibold" numberOfLines={isLargeText ? undefined : 2} className="flex-1">
                         {group.name}
                     </AppText>
                     <CountBadge count={unreadCount} />

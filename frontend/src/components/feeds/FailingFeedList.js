@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useFeedRetry } from "../../hooks/useFeedRetry";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { formatRelativeTime } from "../../utils/formatDate";
 import { AppText } from "../common/AppText";
 import { Artwork } from "../common/Artwork";
@@ -20,6 +21,7 @@ const RetryButton = ({ feed }) => {
 
 const FailingFeedCard = ({ feed, now }) => {
     const router = useRouter();
+    const isLargeText = useIsLargeText();
     const lastSuccess = feed.lastFetchedAt
         ? `Last updated ${formatRelativeTime(feed.lastFetchedAt, now)}`
         : "Never updated";
@@ -33,7 +35,7 @@ const FailingFeedCard = ({ feed, now }) => {
                     className="flex-1 flex-row gap-3 py-3.5 pl-4 pr-2"
                     onPress={() => router.push(`/edit-feed/${feed.id}`)}
                 >
-                    <Artwork url={feed.iconUrl} title={feed.title} size={40} className="mt-0.5" />
+                    {!isLargeText && <Artwork url={feed.iconUrl} title={feed.title} size={40} className="mt-0.5" />}
                     <View className="flex-1 gap-0.5">
                         <AppText weight="semibold" numberOfLines={2}>
                             {feed.title}

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
 
@@ -12,11 +13,12 @@ const TONES = {
 /** An outcome with its cause on a second line. `children` are the controls that act on it. */
 export const FeedNotice = ({ title, message, tone = "danger", children }) => {
     const { background, color, icon } = TONES[tone];
+    const isLargeText = useIsLargeText();
     useAnnouncement(`${title}. ${message}`);
 
     return (
         <View role="alert" className={`flex-row gap-3 rounded-card p-4 ${background}`}>
-            <Icon name={icon} color={color} />
+            {!isLargeText && <Icon name={icon} color={color} />}
             <View className="flex-1 gap-0.5">
                 <AppText weight="semibold" color={color}>
                     {title}

@@ -44,7 +44,7 @@ export const FeedPreview = ({ download }) => {
                         <AppText role="heading" aria-level={2} variant="heading" numberOfLines={3}>
                             {feedTitle}
                         </AppText>
-                        <AppText variant="secondary" color="textMuted" numberOfLines={1}>
+                        <AppText variant="secondary" color="textMuted">
                             {`${kind === "podcast" ? "Podcast" : "Articles"} · ${hostname}`}
                         </AppText>
                     </View>

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { memo } from "react";
 import { View } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useUnreadCount } from "../../hooks/useLibrary";
 import { formatCount } from "../../utils/formatNumber";
 import { Artwork } from "../common/Artwork";
@@ -18,6 +19,7 @@ const STATUS_ICONS = [
 
 export const FeedRow = memo(({ feed, isLast }) => {
     const router = useRouter();
+    const isLargeText = useIsLargeText();
     const unreadCount = useUnreadCount(feed.id);
     const statuses = STATUS_ICONS.filter(({ field }) => feed[field]);
     const labelParts = [
@@ -38,14 +40,14 @@ export const FeedRow = memo(({ feed, isLast }) => {
                     label={labelParts.filter(Boolean).join(", ")}
                     leading={<Artwork url={feed.iconUrl} title={feed.title} size={24} />}
                     accessory={
-                        <>
+                        <View className={`items-center gap-2 ${isLargeText ? "flex-col" : "flex-row"}`}>
                             {statuses.map(({ field, icon, color, size }) => (
                                 <View key={field} testID={`${field}-icon`}>
                                     <Icon name={icon} color={color} size={size} />
                                 </View>
                             ))}
                             <CountBadge count={unreadCount} />
-                        </>
+                        </View>
                     }
                     onPress={() => router.push({ pathname: "/items", params: { scope: "feed", id: feed.id } })}
                     onLongPress={openEditor}

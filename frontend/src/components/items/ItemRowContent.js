@@ -48,21 +48,27 @@ const Timestamp = ({ text, isSaved }) => (
     </View>
 );
 
-const SourceLine = ({ item, feed, texts, query, showsSource }) => (
-    <View className="mb-1.5 flex-row items-center gap-1.5 pl-8">
-        {showsSource && !isEpisode(item) && <Artwork url={feed?.iconUrl} title={feed?.title} size={16} />}
-        <HighlightedText
-            text={texts.source}
-            query={query}
-            variant="caption"
-            weight="medium"
-            color={item.read ? "textMuted" : "textSecondary"}
-            numberOfLines={1}
-            className="flex-1"
-        />
-        <Timestamp text={texts.time} isSaved={item.saved} />
-    </View>
-);
+const SourceLine = ({ item, feed, texts, query, showsSource }) => {
+    const isLargeText = useIsLargeText();
+    return (
+        <View className={`mb-1.5 flex-row items-center gap-x-1.5 pl-8 ${isLargeText ? "flex-wrap" : ""}`}>
+            {" "}
+            {showsSource && !isEpisode(item) && !isLargeText && (
+                <Artwork url={feed?.iconUrl} title={feed?.title} size={16} />
+            )}
+            <HighlightedText
+                text={texts.source}
+                query={query}
+                variant="caption"
+                weight="medium"
+                color={item.read ? "textMuted" : "textSecondary"}
+                numberOfLines={1}
+                className={isLargeText ? "max-w-full grow" : "flex-1"}
+            />{" "}
+            <Timestamp text={texts.time} isSaved={item.saved} />{" "}
+        </View>
+    );
+};
 
 const ArticleBody = ({ item, texts, query }) => {
     const isLargeText = useIsLargeText();
@@ -113,24 +119,28 @@ const EpisodeBody = ({ item, feed, texts, query }) => {
     );
 };
 
-const CompactContent = ({ item, feed, texts, query, showsSource }) => (
-    <View className={`min-h-touch flex-row items-center py-1 ${isEpisode(item) ? "pr-14" : "pr-4"}`}>
-        <UnreadDot isUnread={!item.read} />
-        <View className="flex-1 flex-row items-center gap-2">
-            {showsSource && <Artwork url={feed?.iconUrl} title={feed?.title} size={20} />}
-            <Title
-                text={texts.title}
-                isRead={item.read}
-                query={query}
-                variant="secondary"
-                weight="medium"
-                numberOfLines={1}
-                className="flex-1"
-            />
-            <Timestamp text={texts.time} isSaved={item.saved} />
+const CompactContent = ({ item, feed, texts, query, showsSource }) => {
+    const isLargeText = useIsLargeText();
+    return (
+        <View className={`min-h-touch flex-row items-center py-1 ${isEpisode(item) ? "pr-14" : "pr-4"}`}>
+            <UnreadDot isUnread={!item.read} />
+            <View className={`flex-1 ${isLargeText ? "" : "flex-row items-center gap-2"}`}>
+                {" "}
+                {showsSource && !isLargeText && <Artwork url={feed?.iconUrl} title={feed?.title} size={20} />}
+                <Title
+                    text={texts.title}
+                    isRead={item.read}
+                    query={query}
+                    variant="secondary"
+                    weight="medium"
+                    numberOfLines={isLargeText ? 3 : 1}
+                    className={isLargeText ? "" : "flex-1"}
+                />{" "}
+                <Timestamp text={texts.time} isSaved={item.saved} />{" "}
+            </View>{" "}
         </View>
-    </View>
-);
+    );
+};
 
 /**
  * The presentation of an item, without controls or store access. It takes the parameters of `getRowTexts`, and

@@ -66,7 +66,7 @@ export const JoinSyncScreen = ({ initialKey = "", initialServerAddress, onJoined
 
     return (
         <FormScreen
-            header={<DetailHeader title="Join sync" />}
+            header={<DetailHeader title="Join Sync" />}
             footer={<Button label="Join" isLoading={isJoining} onPress={askToJoin} />}
         >
             {isKeyMissing && (

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useServices } from "../../hooks/AppContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useSyncDetails } from "../../hooks/useSyncStatus";
 import { formatQuantity } from "../../utils/formatNumber";
 import { AppText } from "../common/AppText";
@@ -16,6 +17,7 @@ import { describeSyncStatus } from "./describeSyncStatus";
 export const SyncStatusCard = () => {
     const { sync } = useServices();
     const details = useSyncDetails();
+    const isLargeText = useIsLargeText();
     const { isEnabled, isPaused, isSyncing, progress, skippedRecordCount } = details;
     const { icon, tint, title, detail } = describeSyncStatus(details, useCurrentTime());
     useAnnouncement(isPaused ? title : null);
@@ -23,7 +25,7 @@ export const SyncStatusCard = () => {
     return (
         <Card className="gap-4 p-4">
             <View className="flex-row items-center gap-4">
-                <IconTile icon={icon} tint={tint} size={52} isRound />
+                {!isLargeText && <IconTile icon={icon} tint={tint} size={52} isRound />}
                 <View className="flex-1 gap-0.5">
                     <AppText role="heading" aria-level={2} variant="heading">
                         {title}

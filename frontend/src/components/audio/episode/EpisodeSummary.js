@@ -33,7 +33,7 @@ export const EpisodeSummary = ({ item }) => {
                 onPress={() => router.navigate({ pathname: "/show/[id]", params: { id: item.feedId } })}
                 className="-my-1.5 min-h-touch max-w-full flex-row items-center gap-0.5"
             >
-                <AppText weight="medium" color="accentText" numberOfLines={1} className="shrink">
+                <AppText weight="medium" color="accentText" numberOfLines={2} className="shrink text-center">
                     {feed?.title}
                 </AppText>
                 {feed?.isSubscribed && <Icon name="chevron-forward" size={15} color="accentText" />}

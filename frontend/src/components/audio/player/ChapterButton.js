@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useServices } from "../../../hooks/AppContext";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { usePlayback } from "../../../hooks/usePlayback";
 import { getErrorMessage } from "../../../utils/getErrorMessage";
 import { AppText } from "../../common/AppText";
@@ -11,6 +12,7 @@ import { ChapterList } from "../ChapterList";
 /** Shows the current chapter and opens the chapter list. Renders nothing for an episode without chapters. */
 export const ChapterButton = () => {
     const { playback } = useServices();
+    const isLargeText = useIsLargeText();
     const chapters = usePlayback((state) => state.chapters);
     const chapterIndex = usePlayback((state) => state.chapterIndex);
     const chaptersError = usePlayback((state) => state.chaptersError);
@@ -39,7 +41,13 @@ export const ChapterButton = () => {
                 className="min-h-touch max-w-full flex-row items-center gap-1.5 self-center"
             >
                 <Icon name="list" size={18} color="accentText" />
-                <AppText variant="secondary" weight="medium" color="accentText" numberOfLines={1} className="shrink">
+                <AppText
+                    variant="secondary"
+                    weight="medium"
+                    color="accentText"
+                    numberOfLines={isLargeText ? 2 : 1}
+                    className="shrink text-center"
+                >
                     {title ?? "Chapters"}
                 </AppText>
                 <Icon name="chevron-down" size={14} color="accentText" />

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { RADII } from "../../../constants/theme";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { getEpisodeTitle } from "../../../services/playback/getEpisodeTitle";
 import { AppText } from "../../common/AppText";
 import { EpisodeArtwork } from "../EpisodeArtwork";
@@ -35,6 +36,7 @@ const FlexibleArtwork = ({ item, maxSize }) => {
 /** The artwork and the controls of the current episode `item`. It scrolls only when large text requires it. */
 export const NowPlaying = ({ item, feed }) => {
     const { width, height } = useWindowDimensions();
+    const isLargeText = useIsLargeText();
     const isShort = height < SHORT_WINDOW_HEIGHT;
 
     return (
@@ -44,10 +46,10 @@ export const NowPlaying = ({ item, feed }) => {
         >
             <FlexibleArtwork item={item} maxSize={Math.min(MAX_ARTWORK_SIZE, width * ARTWORK_WIDTH_RATIO)} />
             <View className={isShort ? "pt-1" : "pt-2"}>
-                <AppText role="heading" variant="heading" numberOfLines={2} className="text-center">
+                <AppText role="heading" variant="heading" numberOfLines={isLargeText ? 4 : 2} className="text-center">
                     {getEpisodeTitle(item)}
                 </AppText>
-                <AppText color="textSecondary" numberOfLines={1} className="mt-0.5 text-center">
+                <AppText color="textSecondary" numberOfLines={isLargeText ? 2 : 1} className="mt-0.5 text-center">
                     {feed?.title}
                 </AppText>
                 <ChapterButton />

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { SKIP_BACK_SEC } from "../../../constants/playback";
+import { MAX_BAR_FONT_SCALE } from "../../../constants/theme";
 import { useServices } from "../../../hooks/AppContext";
 import { usePlayback } from "../../../hooks/usePlayback";
 import { getRemainingSec } from "../../../services/playback/publishNowPlaying";
@@ -41,10 +42,15 @@ export const Scrubber = () => {
                 onChange={setPreviewSec}
                 onComplete={completeSeek}
             />
-            <View pointerEvents="none" className="-mt-2 flex-row justify-between gap-2">
+            <View pointerEvents="none" className="-mt-2 flex-row items-center justify-between gap-2">
                 <TimeText testID="elapsed-time">{elapsedText}</TimeText>
                 {state.status === "buffering" && (
-                    <TimeText aria-live="polite" numberOfLines={1} className="shrink">
+                    <TimeText
+                        aria-live="polite"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                        className="shrink"
+                    >
                         Buffering…
                     </TimeText>
                 )}
