@@ -8,6 +8,7 @@ import { App } from "../src/App";
 import { createServices } from "../src/services/createServices";
 import { SAMPLE_FEEDS } from "./fixtures/sampleFeeds.js";
 import { createPreviewAdapters } from "./preview/createPreviewAdapters";
+import { emulateFontScale } from "./preview/emulateFontScale";
 import { CONFIG_PATH } from "./preview/previewProtocol.mjs";
 import { showSampleLibraryButton } from "./preview/showSampleLibraryButton";
 import { startServiceWorker } from "./preview/startServiceWorker";
@@ -18,9 +19,10 @@ const startPreview = async () => {
     const adapters = createPreviewAdapters(config);
     const services = createServices(adapters);
     const loadSampleLibrary = () => services.subscriptions.importFeeds(SAMPLE_FEEDS);
+    const setFontScale = emulateFontScale();
 
     registerRootComponent(() => <App adapters={adapters} services={services} />);
-    window.dogearPreview = { adapters, services, loadSampleLibrary };
+    window.dogearPreview = { adapters, services, loadSampleLibrary, setFontScale };
     if (!config.isTest) showSampleLibraryButton(loadSampleLibrary);
 };
 

@@ -1,4 +1,5 @@
 import { dragRow, getFeedRoute, getRows, openRowMenu } from "../support/itemRows.js";
+import { addFilter } from "../support/settings.js";
 import { expect, test } from "../support/test.js";
 
 const FEED_URL = "https://meridian.example/feed.xml";
@@ -72,9 +73,6 @@ test("item list without items", async ({ app, page }) => {
     await expect(page.getByText("All caught up")).toBeVisible();
     await app.captureScreen("list-empty");
 
-    await app.evaluate(({ services }) => services.lifecycle.store.setState({ areItemsLoaded: false }));
-    await app.captureScreen("list-loading");
-
     await app.subscribe({ url: "https://gone.example/feed.xml", title: "The Evening Dispatch" });
     await app.open(await getFeedRoute(app, "https://gone.example/feed.xml"));
     await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
@@ -105,4 +103,27 @@ test("search", async ({ app, page }) => {
     await expect(page.getByText(/^\d+ results$/)).toBeVisible();
     await expect(page.getByRole("button", { name: "Harbor Ledger, Feed" })).toBeInViewport();
     await app.captureScreen("search-results");
+});
+
+test("search in progress", async ({ app, page }) => {
+    await loadUsedLibrary(app);
+    await app.open("/search");
+    // A search of the sample library ends too quickly to capture, so this one stays at its last partial report.
+    await app.evaluate(({ services: { search } }) => {
+        const { searchItems } = search;
+        search.searchItems = (options) =>
+            searchItems({ ...options, onResults: (items) => options.onResults(items, 0.6) });
+    });
+    await page.getByRole("searchbox").fill("river");
+    await expect(page.getByRole("progressbar", { name: "Search progress" })).toBeVisible();
+    await app.captureScreen("search-progress");
+});
+
+test("items that a filter hides", async ({ app, page }) => {
+    await app.loadSampleLibrary();
+    await app.open("/settings/filters");
+    await addFilter(page, "council");
+    await page.getByRole("button", { name: /^council, .* Hides [1-9]/ }).click();
+    await expect(getRows(page).first()).toBeVisible();
+    await app.captureScreen("list-filter");
 });

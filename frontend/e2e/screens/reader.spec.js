@@ -16,7 +16,7 @@ import { expect, test } from "../support/test.js";
 const LONG_ARTICLE_TITLE = "Software that works in a tunnel";
 const EXCERPT = {
     title: "The night ferry returns after eleven years",
-    author: "Ines Okafor",
+    author: "Coast Desk",
     html: "<p>The first crossing sold out in nine minutes, and the harbor board is already planning a second boat…</p>",
 };
 
