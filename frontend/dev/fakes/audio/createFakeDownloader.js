@@ -1,5 +1,6 @@
 import { createAppError } from "../../../src/utils/createAppError";
 import { flushPromises, readAudioText, writeFileText } from "./fakeAudio";
+import { findResumeData } from "./findResumeData";
 
 const TOTAL_BYTES = 1000;
 
@@ -44,6 +45,7 @@ export const createFakeDownloader = (adapters) => {
 
     return {
         downloadFile,
+        findResumeData: (uri) => findResumeData(adapters, uri),
         transfers,
         holdTransfers: () => {
             isHoldingTransfers = true;

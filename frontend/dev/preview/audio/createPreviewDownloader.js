@@ -1,10 +1,12 @@
 import { fromBase64 } from "@exodus/bytes/base64.js";
 
 import { createAppError } from "../../../src/utils/createAppError";
+import { findResumeData } from "../../fakes/audio/findResumeData";
 import { locateFile } from "../../fakes/audio/locateFile";
 
 /** The `downloader` adapter on `fetch`. It collects the file in memory, and stores the part it has when it stops. */
 export const createPreviewDownloader = (adapters) => ({
+    findResumeData: (uri) => findResumeData(adapters, uri),
     downloadFile: async ({ url, headers, uri, resumeData, signal, onProgress }) => {
         const { storage, path } = locateFile(adapters, uri);
         const storedPart = resumeData ? await storage.readBase64(path) : null;

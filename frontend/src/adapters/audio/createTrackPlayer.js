@@ -14,6 +14,7 @@ import TrackPlayer, {
 import { SKIP_BACK_SEC, SKIP_FORWARD_SEC } from "../../constants/playback";
 import { createAppError } from "../../utils/createAppError";
 import { createEmitter } from "../../utils/createEmitter";
+import { prepareNativeRequest } from "./prepareNativeRequest";
 
 // iOS measures this in media time, so it gives one event a second at half speed.
 const PROGRESS_INTERVAL_SEC = 0.5;
@@ -174,9 +175,10 @@ export const createTrackPlayer = () => {
             lastStatus = null;
             nativeState = State.Loading;
             if (!shouldPlay) await TrackPlayer.pause();
+            const request = prepareNativeRequest(uri, headers);
             await TrackPlayer.load({
-                url: uri,
-                ...(userAgent && { userAgent, headers }),
+                url: request.url,
+                ...(userAgent && { userAgent, headers: request.headers }),
                 pitchAlgorithm: PitchAlgorithm.Voice,
                 ...toTrackMetadata(metadata),
             });

@@ -2,6 +2,7 @@ import { DownloadTask, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
 import { createAppError } from "../../utils/createAppError";
+import { prepareNativeRequest } from "./prepareNativeRequest";
 
 // The database needs room as well, so a download stops before the disk is completely full.
 const MIN_FREE_BYTES = 50 * 1024 * 1024;
@@ -20,7 +21,7 @@ const createDiskFullError = (resumeData) =>
     createAppError("disk-full", `Fewer than ${MIN_FREE_BYTES} bytes are free`, { resumeData });
 
 // Android writes to the destination directly, and its resume data is the number of bytes there. iOS has none.
-const getResumeDataAfterFailure = (file) =>
+const getPartialFileResumeData = (file) =>
     Platform.OS === "android" && file.exists && file.size > 0 ? String(file.size) : null;
 
 /**
@@ -39,16 +40,17 @@ const downloadFile = async ({ url, headers, uri, resumeData = null, signal, onPr
         if (task.state === "active" && !isPauseRequested) task.pause();
         isPauseRequested = true;
     };
+    const request = prepareNativeRequest(toStrictUri(url), headers);
     const options = {
-        headers,
+        headers: request.headers,
         onProgress: ({ bytesWritten, totalBytes }) => {
             onProgress({ byteCount: bytesWritten, totalBytes: totalBytes > 0 ? totalBytes : null });
             if (isDiskFull()) pauseTask();
         },
     };
     const task = canResume
-        ? DownloadTask.fromSavable({ url: toStrictUri(url), fileUri: uri, isDirectory: false, resumeData }, options)
-        : new DownloadTask(toStrictUri(url), file, options);
+        ? DownloadTask.fromSavable({ url: request.url, fileUri: uri, isDirectory: false, resumeData }, options)
+        : new DownloadTask(request.url, file, options);
     signal.addEventListener("abort", pauseTask);
     try {
         if (await (canResume ? task.resumeAsync() : task.downloadAsync())) return;
@@ -58,7 +60,7 @@ const downloadFile = async ({ url, headers, uri, resumeData = null, signal, onPr
     } catch (cause) {
         if (cause.isAppError) throw cause;
         // A resumed request that failed without new bytes, as with status 416, starts from zero next time.
-        const failureData = getResumeDataAfterFailure(file);
+        const failureData = getPartialFileResumeData(file);
         const details = { cause, resumeData: failureData === resumeData ? null : failureData };
         throw createAppError(isDiskFull() ? "disk-full" : "download-interrupted", cause.message, details);
     } finally {
@@ -67,4 +69,7 @@ const downloadFile = async ({ url, headers, uri, resumeData = null, signal, onPr
     }
 };
 
-export const downloader = { downloadFile };
+/** Returns the resume data of a download to `uri` that ended with its process, or null when it must start again. */
+const findResumeData = async (uri) => getPartialFileResumeData(new File(uri));
+
+export const downloader = { downloadFile, findResumeData };

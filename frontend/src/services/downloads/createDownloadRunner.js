@@ -26,14 +26,27 @@ export const createDownloadRunner = (
 
     const isRunnable = (record) => record?.status === "queued" && getWaitReason(record) === null;
 
-    const transferFile = async (item, signal) => {
-        const { url, headers, extension, version } = await streamResolver.resolveStream(item);
-        if (signal.aborted) return;
-        const record = table.get(item.key);
+    /** Returns `{ path, resumeData }`, and stores what the next process needs to continue the file at `path`. */
+    const prepareFile = async (record, { extension, version }) => {
+        const fileName = record.fileName ?? `${record.itemKey}.${extension}`;
+        const path = getDownloadPath(fileName);
         // Bytes of another version of the file, such as one with other ads, must not be continued.
-        const resumeData = record.version === version ? record.resumeData : null;
-        const fileName = record.fileName ?? `${item.key}.${extension}`;
-        table.update(item.key, { fileName, version, resumeData: null });
+        const isSameVersion = record.version === version;
+        if (!isSameVersion) await fileStorage.deleteFile(path);
+        const resumeData = isSameVersion
+            ? (record.resumeData ?? (await downloader.findResumeData(fileStorage.getUri(path))))
+            : null;
+        table.update(record.itemKey, { fileName, version, resumeData: null });
+        // `library.statusStore` reports a failure, and the downloader a full disk.
+        await library.flush().catch(() => {});
+        return { path, resumeData };
+    };
+
+    const transferFile = async (item, signal) => {
+        const stream = await streamResolver.resolveStream(item);
+        if (signal.aborted) return;
+        const { url, headers } = stream;
+        const { path, resumeData } = await prepareFile(table.get(item.key), stream);
         let progress = {};
         let lastReportTime = 0;
         const onProgress = (latestProgress) => {
@@ -42,7 +55,6 @@ export const createDownloadRunner = (
             lastReportTime = clock.getTime();
             progressStore.setState({ [item.key]: progress });
         };
-        const path = getDownloadPath(fileName);
         try {
             await downloader.downloadFile({
                 url,

@@ -56,6 +56,20 @@ export const createDownloads = (services) => {
         await library.flush();
     };
 
+    /** Gives the download of `itemKey` to `newItemKey`, the same episode in another feed, unless that has one as good. */
+    const moveDownload = async (itemKey, newItemKey) => {
+        if (getFileUri(itemKey) && !getFileUri(newItemKey)) await removeDownloads([newItemKey]);
+        const canMove = () => table.get(itemKey) !== undefined && table.get(newItemKey) === undefined;
+        if (!canMove()) return;
+        const { status } = table.get(itemKey);
+        await pause(itemKey);
+        if (!canMove()) return;
+        const record = table.get(itemKey);
+        table.remove(itemKey, "sync");
+        table.put({ ...record, itemKey: newItemKey, status: record.status === "paused" ? status : record.status });
+        runner.updateTransfers();
+    };
+
     const listKeys = () =>
         table
             .getAll()
@@ -131,6 +145,7 @@ export const createDownloads = (services) => {
         progressStore: runner.progressStore,
         download,
         pause,
+        moveDownload,
         remove: (itemKey) => removeDownloads([itemKey]),
         removeAll: () => removeDownloads(listKeys()),
         removeIfPlayed: (itemKey) =>

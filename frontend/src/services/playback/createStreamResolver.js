@@ -21,8 +21,8 @@ const getExtension = (url, mediaType) =>
     EXTENSION_PATTERN.exec(new URL(url).pathname)?.[1].toLowerCase() ?? EXTENSIONS_BY_MEDIA_TYPE[mediaType] ?? "mp3";
 
 /**
- * Follows an episode's redirects before a native player or downloader sees its URL. Those would forward the
- * Authorization header to any host, and two requests to the first URL can lead to files with different ads.
+ * Follows an episode's redirects before a native player or downloader sees its URL. Those then get credentials only
+ * for the feed's own host, and the same file: two requests to the first URL can lead to files with different ads.
  */
 export const createStreamResolver = ({ library, httpClient, credentials }) => {
     const probeUrl = async (url, feedCredentials) => {

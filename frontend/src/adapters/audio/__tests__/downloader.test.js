@@ -84,6 +84,20 @@ test("a resumed download that fails without new bytes is not resumed again", asy
     await expect(promise).rejects.toMatchObject({ resumeData: null });
 });
 
+test("the file of an ended process can be resumed on Android only", async () => {
+    expect(await downloader.findResumeData(REQUEST.uri)).toBe(Platform.OS === "android" ? "300" : null);
+});
+
+test("a login is a header on Android and part of the URL on iOS", () => {
+    const headers = { ...REQUEST.headers, Authorization: `Basic ${btoa("ada:secret")}` };
+    downloadFile({ headers });
+    expect([DownloadTask.mock.lastCall[0], task.options.headers]).toEqual(
+        Platform.OS === "android"
+            ? [REQUEST.url, headers]
+            : ["https://ada:secret@media.example/1.mp3", REQUEST.headers],
+    );
+});
+
 test("a nearly full disk refuses a download", async () => {
     Paths.availableDiskSpace = 1000;
     await expect(downloadFile()).rejects.toMatchObject({ code: "disk-full" });

@@ -83,11 +83,22 @@ describe("resuming", () => {
         expect(adapters.downloader.transfers).toMatchObject([{ resumeData: "500" }]);
     });
 
-    test("a download that was running when the process died starts again", async () => {
+    test("a download that was running when the process died continues from its partial file", async () => {
         const { keys, restart } = await createPartialHarness();
-        const { services } = await restart();
+        const { services, adapters } = await restart();
         await flushPromises();
+        expect(adapters.downloader.transfers).toMatchObject([{ resumeData: String("partial".length) }]);
         expect(services.downloads.getDownload(keys[0]).status).toBe("done");
+    });
+
+    test("the partial file of an earlier version is not continued after the process died", async () => {
+        const { keys, downloads, download, adapters, restart } = await createPartialHarness();
+        await downloads.pause(keys[0]);
+        adapters.addAudio(getAudioUrl(0), { durationSec: 630 }, { etag: '"other-ads"' });
+        await download(keys[0]);
+        const restarted = await restart();
+        await flushPromises();
+        expect(restarted.adapters.downloader.transfers).toMatchObject([{ resumeData: null }]);
     });
 
     test.each(["download-interrupted", "disk-full"])("%s is reported, and resumed only on request", async (code) => {
