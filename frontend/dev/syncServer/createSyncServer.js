@@ -59,7 +59,8 @@ export const createSyncServer = ({
     const pullRecords = (token, query, nowMs) => {
         const dataSet = findDataSet(token);
         if (!dataSet) throw new ApiError("unknown-data-set", "No data set exists for this token.");
-        return createJsonResponse({ body: loadPage(dataSet, { ...query, nowMs }) });
+        const headers = { Date: new Date(nowMs).toUTCString() };
+        return createJsonResponse({ headers, body: loadPage(dataSet, { ...query, nowMs }) });
     };
 
     const deleteRecords = (token) => {

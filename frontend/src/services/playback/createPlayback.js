@@ -63,6 +63,15 @@ export const createPlayback = (services) => {
         return transport.unload();
     };
 
+    /** If `itemKey` is the current episode, continues with `newItemKey`, the same episode in another feed. */
+    const replaceEpisode = (itemKey, newItemKey) => {
+        if (!isCurrent(itemKey)) return;
+        const { positionSec, status } = store.getState();
+        setCurrentItem(items.get(newItemKey), positionSec);
+        if (isActiveStatus(status)) transport.play();
+        else transport.unload();
+    };
+
     const findPlayableItem = () => queue.listItems().find(audioSources.isPlayable);
 
     // Offline with nothing downloaded, the first entry is chosen so that the user sees why it does not play.
@@ -181,8 +190,9 @@ export const createPlayback = (services) => {
         }
     });
 
-    downloads.table.subscribe(({ key, next }) => {
-        if (!next && isCurrent(key) && transport.getSource()?.isDownload) transport.reload();
+    downloads.table.subscribe(({ key, next, origin }) => {
+        // Sync only moves a download to another item, and its file stays.
+        if (!next && origin !== "sync" && isCurrent(key) && transport.getSource()?.isDownload) transport.reload();
     });
 
     const restoreState = () => {
@@ -209,6 +219,7 @@ export const createPlayback = (services) => {
         skipForward: () => seekTo(store.getState().positionSec + SKIP_FORWARD_SEC),
         skipToNext,
         setPlayed,
+        replaceEpisode,
         setSpeed: playbackSettings.setSpeed,
         setSilenceRemoval: playbackSettings.setSilenceRemoval,
         setPodcastSettings: playbackSettings.setPodcastSettings,

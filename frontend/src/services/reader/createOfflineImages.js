@@ -1,3 +1,4 @@
+import { fromBase64 } from "@exodus/bytes/base64.js";
 import pLimit from "p-limit";
 
 import { createYielder } from "../../utils/createYielder";
@@ -51,12 +52,14 @@ export const createOfflineImages = ({ adapters, library, httpClient, connectivit
     const runExclusive = pLimit(1);
     const fileNamesByItemKey = new Map();
     let indexPromise = null;
+    // One time slice for all queued articles: requests that fail at once never reach the event loop.
+    let yieldIfDue;
 
     const getFileNames = (itemKey) => fileNamesByItemKey.get(itemKey) ?? [];
 
     const addToIndex = (fileName) => {
         const [itemKey] = fileName.split("-");
-        fileNamesByItemKey.set(itemKey, [...getFileNames(itemKey), fileName]);
+        fileNamesByItemKey.set(itemKey, [...new Set([...getFileNames(itemKey), fileName])]);
     };
 
     // Without the listing, articles still show their remote images.
@@ -87,6 +90,7 @@ export const createOfflineImages = ({ adapters, library, httpClient, connectivit
         Boolean(item?.saved) && !isEpisode(item) && !getFileNames(item.key).includes(getMarkerFileName(item));
 
     const storeItemImages = async (itemKey) => {
+        await yieldIfDue();
         await loadIndex();
         const item = library.items.get(itemKey);
         if (!needsImages(item) || !connectivity.isOnline()) return;
@@ -100,12 +104,16 @@ export const createOfflineImages = ({ adapters, library, httpClient, connectivit
             } catch (error) {
                 if (isTransientError(error)) isComplete = false;
             }
+            await yieldIfDue();
         }
         if (isComplete) await writeFile(getMarkerFileName(item), new Uint8Array());
     };
 
     // A failure leaves the item without its marker, so the next scheduled run tries again.
-    const enqueueItem = (itemKey) => runExclusive(() => storeItemImages(itemKey)).catch(() => {});
+    const enqueueItem = (itemKey) => {
+        if (runExclusive.activeCount + runExclusive.pendingCount === 0) yieldIfDue = createYielder();
+        return runExclusive(() => storeItemImages(itemKey)).catch(() => {});
+    };
 
     const deleteUnusedFiles = async () => {
         // The items of a quarantined value are absent, but their files must stay with it.
@@ -123,10 +131,21 @@ export const createOfflineImages = ({ adapters, library, httpClient, connectivit
     const reconcileImages = async () => {
         await loadIndex();
         await runExclusive(deleteUnusedFiles);
-        const yieldIfDue = createYielder();
-        for (const item of library.items.getAll().filter(needsImages)) {
-            await enqueueItem(item.key);
-            await yieldIfDue();
+        await Promise.all(
+            library.items
+                .getAll()
+                .filter(needsImages)
+                .map((item) => enqueueItem(item.key)),
+        );
+    };
+
+    /** Gives the images of `itemKey` to `newItemKey`, the same article in another feed. */
+    const copyImages = async (itemKey, newItemKey) => {
+        await loadIndex();
+        for (const fileName of getFileNames(itemKey)) {
+            const base64 = await fileStorage.readBase64(getPath(fileName));
+            // The marker is empty, and describes the content of `itemKey` alone.
+            if (base64) await writeFile(fileName.replace(itemKey, newItemKey), fromBase64(base64));
         }
     };
 
@@ -155,5 +174,5 @@ export const createOfflineImages = ({ adapters, library, httpClient, connectivit
     });
     lifecycle.addParticipant({ runScheduledWork: reconcileImages });
 
-    return { loadImageResolver, waitForPendingImages: () => runExclusive(() => {}) };
+    return { loadImageResolver, copyImages, waitForPendingImages: () => runExclusive(() => {}) };
 };

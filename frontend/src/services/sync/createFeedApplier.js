@@ -1,37 +1,30 @@
+import { truncateText } from "../../utils/truncateText";
+import { getHostname } from "../feeds/feedUrl";
+import { MAX_FEED_TITLE_LENGTH } from "../library/fieldRules";
 import { createFeedRecord } from "../library/records";
-import { getCurrentValue, isAlias, isSameValue, parseRecordKey, pickFields, SYNCED_FEED_FIELDS } from "./recordTypes";
+import { createFeedAbsorber } from "./createFeedAbsorber";
+import {
+    createRecordKey,
+    getCurrentValue,
+    isAlias,
+    isSameValue,
+    parseRecordKey,
+    pickFields,
+    SYNCED_FEED_FIELDS,
+} from "./recordTypes";
 
 const NEVER_FETCHED = { etag: null, lastModified: null, lastFetchedAt: null, backoffUntil: null, retryAfter: null };
 
 /** Makes the library's feeds equal to the ledger's. */
 export const createFeedApplier = (dependencies) => {
-    const { adapters, library, subscriptions, feedRemover, ledger, itemFinder, itemSnapshots, itemStateApplier } =
-        dependencies;
-    const { feeds, items, queue } = library;
+    const { adapters, library, subscriptions, ledger, itemFinder, itemStateApplier } = dependencies;
+    const { feeds, items } = library;
+    const { absorbFeed } = createFeedAbsorber(dependencies);
 
     const compareByRetention = (first, second) =>
         second.isSubscribed - first.isSubscribed ||
         second.hasCredentials - first.hasCredentials ||
         items.getPartition(second.id).length - items.getPartition(first.id).length;
-
-    /** Copies the items that the user keeps from `duplicate` to `feed`, then removes `duplicate`. */
-    const absorbFeed = async (feed, duplicate) => {
-        feeds.update(duplicate.id, { isSubscribed: false }, "sync");
-        for (const item of items.getPartition(duplicate.id)) {
-            if (!item.saved && !library.isInUse(item)) continue;
-            const snapshot = await itemSnapshots.readSnapshot(item, { includesContent: true });
-            await itemSnapshots.insertItem(feed.id, item.id, snapshot);
-        }
-        await library.flush();
-        await library.withFeedLock(duplicate.id, () => {
-            for (const { key } of items.getPartition(duplicate.id)) {
-                queue.remove(key, "sync");
-                items.remove(key, "sync");
-            }
-        });
-        await feedRemover.deleteFeed(duplicate.id, "sync");
-        feeds.remove(duplicate.id, "sync");
-    };
 
     /** Leaves one feed in the library for each group of merged records, under the group's lowest key. */
     const applyAliases = async (yieldIfDue) => {
@@ -46,18 +39,30 @@ export const createFeedApplier = (dependencies) => {
             const [feed, ...duplicates] = groupFeeds.sort(compareByRetention);
             const isApplied = duplicates.length === 0 && feed?.syncKey === syncKey;
             if (!feed || (isApplied && isSameValue(feed.syncAliases, syncAliases))) continue;
-            for (const duplicate of duplicates) await absorbFeed(feed, duplicate);
+            const entry = ledger.getEntry(createRecordKey("feed", syncKey));
+            const { url } = entry ? getCurrentValue(entry) : feed;
+            for (const duplicate of duplicates) await absorbFeed({ feed, duplicate, url }, yieldIfDue);
             feeds.update(feed.id, { syncKey, syncAliases }, "sync");
             await itemStateApplier.applyFeedEntries(syncKey, yieldIfDue);
         }
+    };
+
+    /** When a feed's record was unreadable, start-up has put a deleted feed with another sync key at its id. */
+    const reattachFeed = ({ feedId }, syncKey) => {
+        if (itemFinder.findFeed(syncKey) || feeds.get(feedId)?.isSubscribed !== false) return;
+        feeds.update(feedId, { syncKey }, "sync");
     };
 
     const applyEntry = async (entry) => {
         const { id: syncKey } = parseRecordKey(entry.key);
         const fields = pickFields(getCurrentValue(entry), SYNCED_FEED_FIELDS);
         fields.categoryId &&= ledger.resolveId("category", fields.categoryId);
+        // `updateFeed` rejects a title that breaks the rules of this version of the app.
+        fields.title = truncateText(fields.title.trim(), MAX_FEED_TITLE_LENGTH) || getHostname(fields.url);
+        reattachFeed(entry, syncKey);
         const feed = itemFinder.findFeed(syncKey);
         if (!feed) return feeds.put(createFeedRecord({ ...fields, id: adapters.random.createUuid(), syncKey }), "sync");
+        ledger.setFeedId(entry.key, feed.id);
         if (Object.keys(fields).every((name) => feed[name] === fields[name])) return;
         if (fields.url !== feed.url || fields.isSubscribed !== feed.isSubscribed) feeds.update(feed.id, NEVER_FETCHED);
         await subscriptions.updateFeed(feed.id, fields, "sync");

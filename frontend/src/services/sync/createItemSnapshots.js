@@ -3,7 +3,7 @@ import { createStoredItemFinder } from "../feeds/matchStoredItems";
 import { createFeedRecord, createItemRecord } from "../library/records";
 import { normalizeText } from "../search/matchText";
 import { serializeArticle } from "../storage/createArticleFiles";
-import { createRecordKey, parseRecordKey, pickFields } from "./recordTypes";
+import { createRecordKey, ITEM_TYPES, parseRecordKey, pickFields } from "./recordTypes";
 
 const ITEM_FIELDS = [
     "title",
@@ -16,11 +16,11 @@ const ITEM_FIELDS = [
     "enclosureUrl",
     "durationSec",
 ];
-const SOURCE_FIELDS = ["url", "title", "kind", "subscribedAt"];
+const SOURCE_FIELDS = ["url", "title", "kind", "subscribedAt", "isSubscribed"];
 
 /**
  * A snapshot is `{ item, source, excerpt?, fullText? }`: what a device needs to show an item that it has not fetched.
- * It travels inside a `savedItem` payload and is never stored in the ledger.
+ * It travels inside the payload of a type that has `keepsItem`, and is never stored in the ledger.
  */
 export const createItemSnapshots = ({ adapters: { random }, library, filters, ledger, itemFinder }) => {
     const { articleFiles, feeds, items } = library;
@@ -41,44 +41,68 @@ export const createItemSnapshots = ({ adapters: { random }, library, filters, le
         return article.fileName;
     };
 
-    /** Adds the item `itemId` to the feed `feedId`, unless it is there. Its states follow from the ledger. */
-    const insertItem = (feedId, itemId, { item, excerpt, fullText }) =>
+    const insertItem = async (feedId, itemId, { item, excerpt, fullText }) => {
+        const key = library.createItemKey();
+        const content = fullText ?? excerpt;
+        const bodyText = content ? summarizeHtml(content.html, content.baseUrl).text : item.summary;
+        const fields = {
+            ...pickFields(item, ITEM_FIELDS),
+            excerptFile: await writeContent(key, excerpt),
+            fullFile: await writeContent(key, fullText),
+            fullTextState: fullText ? "done" : "none",
+            filterIds: filters.createItemMatcher()(item.title, normalizeText(bodyText)),
+        };
+        items.put(createItemRecord({ ...fields, key, feedId, id: itemId }), "sync");
+        return key;
+    };
+
+    const addMissingContent = async ({ key, excerptFile, fullFile }, { excerpt, fullText }) => {
+        if (excerpt && !excerptFile) items.update(key, { excerptFile: await writeContent(key, excerpt) }, "sync");
+        if (fullText && !fullFile) {
+            items.update(key, { fullFile: await writeContent(key, fullText), fullTextState: "done" }, "sync");
+        }
+    };
+
+    /**
+     * Adds the item `itemId` to the feed `feedId`, or gives the stored one the content that it lacks, and returns its key.
+     * The states of an added item follow from the ledger.
+     */
+    const storeItem = (feedId, itemId, snapshot) =>
         library.withFeedLock(feedId, async () => {
-            if (itemFinder.findItem(feeds.get(feedId), itemId)) return;
-            const key = library.createItemKey();
-            const content = fullText ?? excerpt;
-            const bodyText = content ? summarizeHtml(content.html, content.baseUrl).text : item.summary;
-            const fields = {
-                ...pickFields(item, ITEM_FIELDS),
-                excerptFile: await writeContent(key, excerpt),
-                fullFile: await writeContent(key, fullText),
-                fullTextState: fullText ? "done" : "none",
-                filterIds: filters.createItemMatcher()(item.title, normalizeText(bodyText)),
-            };
-            items.put(createItemRecord({ ...fields, key, feedId, id: itemId }), "sync");
+            const storedItem = itemFinder.findItem(feeds.get(feedId), itemId);
+            if (!storedItem) return insertItem(feedId, itemId, snapshot);
+            await addMissingContent(storedItem, snapshot);
+            return storedItem.key;
         });
 
-    /** The feed's own record can be on a later page. Until it arrives, the feed counts as deleted. */
+    /** The feed's own record can be on a later page. Until it arrives, the snapshot's `source` describes the feed. */
     const addSourceFeed = (syncKey, source) => {
-        const fields = { ...pickFields(source, SOURCE_FIELDS), id: random.createUuid(), syncKey, isSubscribed: false };
-        const feed = createFeedRecord(fields);
+        const feed = createFeedRecord({ ...pickFields(source, SOURCE_FIELDS), id: random.createUuid(), syncKey });
         feeds.put(feed, "sync");
         return feed;
     };
 
-    /** Makes the `savedItem` entry at `recordKey` take effect on a device that has no item with its id. */
+    const findItemWithOtherId = (feed, listedItem) => {
+        if (!feed) return undefined;
+        // A show can repeat a title and a link, so an episode must also agree in its audio or its date.
+        const canMatch = (item) =>
+            item.enclosureUrl === listedItem.enclosureUrl || item.publishedAt === listedItem.publishedAt;
+        return createStoredItemFinder(items.getPartition(feed.id).filter(canMatch), [listedItem])(listedItem);
+    };
+
+    /** Makes the entry at `recordKey` take effect on a device that lacks its item, or the item's content. */
     const applySnapshot = async (recordKey, snapshot) => {
         const entry = ledger.getEntry(ledger.resolveKey(recordKey));
         const { type, id: syncKey, itemId } = parseRecordKey(entry.key);
         const feed = itemFinder.findFeed(syncKey);
-        if (itemFinder.findItem(feed, itemId)) return;
+        const item = itemFinder.findItem(feed, itemId) ?? findItemWithOtherId(feed, { ...snapshot.item, id: itemId });
+        if (item) ledger.copyVersion(entry, createRecordKey(type, syncKey, item.id));
 
-        const listedItem = { ...snapshot.item, id: itemId };
-        const itemWithOtherId = feed && createStoredItemFinder(items.getPartition(feed.id), [listedItem])(listedItem);
-        if (itemWithOtherId) ledger.copyVersion(entry, createRecordKey(type, syncKey, itemWithOtherId.id));
-        else if (entry.value.saved)
-            await insertItem((feed ?? addSourceFeed(syncKey, snapshot.source)).id, itemId, snapshot);
+        // A deleted feed keeps only its saved items.
+        const canStore = type === "savedItem" || (feed ?? snapshot.source).isSubscribed;
+        if (!canStore || !ITEM_TYPES[type].keepsItem(entry.value)) return;
+        await storeItem((feed ?? addSourceFeed(syncKey, snapshot.source)).id, item?.id ?? itemId, snapshot);
     };
 
-    return { readSnapshot, insertItem, applySnapshot };
+    return { readSnapshot, storeItem, applySnapshot };
 };

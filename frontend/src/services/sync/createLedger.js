@@ -13,11 +13,12 @@ const getPartitionId = ({ key }) => {
 
 /**
  * Holds the latest known version of every sync record, whether or not sync is on. An entry is
- * `{ key, updatedAt, value, isPending?, remoteUpdatedAt?, fetchedFields? }`:
+ * `{ key, updatedAt, value, isPending?, remoteUpdatedAt?, fetchedFields?, feedId? }`:
  *
  * - The entries with `isPending` are the outbox: the server has not acknowledged that version.
  * - `remoteUpdatedAt` is the time of the latest earlier version that the server is known to have.
  * - `fetchedFields` holds the fields of a feed that fetches have changed since `value`.
+ * - `feedId` is the id of the feed on this device, which finds its items again if the library loses its record.
  *
  * The ledger is written before the library and loaded after it. A user edit made before it has loaded waits in the
  * journal, a small table that loads at start-up.
@@ -53,7 +54,7 @@ export const createLedger = ({ adapters: { clock }, library, settings }) => {
     const putPending = ({ key, updatedAt, value }, origin) => {
         const previous = table.get(key);
         const remoteUpdatedAt = previous?.isPending ? previous.remoteUpdatedAt : previous?.updatedAt;
-        table.put({ key, updatedAt, value, isPending: true, remoteUpdatedAt }, origin);
+        table.put({ key, updatedAt, value, isPending: true, remoteUpdatedAt, feedId: previous?.feedId }, origin);
     };
 
     /** Stores a version that the server has. A fetched field stays unless the new version changes that field. */
@@ -63,7 +64,7 @@ export const createLedger = ({ adapters: { clock }, library, settings }) => {
         const fetchedFields =
             previous?.fetchedFields &&
             pickFields(previous.fetchedFields, Object.keys(previous.fetchedFields).filter(isUnchanged));
-        table.put({ key, updatedAt, value, fetchedFields }, "sync");
+        table.put({ key, updatedAt, value, fetchedFields, feedId: previous?.feedId }, "sync");
     };
 
     /** Notes that the server has `version`. The entry leaves the outbox only if it still is that version. */
@@ -88,6 +89,13 @@ export const createLedger = ({ adapters: { clock }, library, settings }) => {
     /** Copies `version` to `key` without restamping it, unless the entry at `key` is at least as recent. */
     const copyVersion = ({ updatedAt, value }, key) => {
         if (updatedAt > (table.get(key)?.updatedAt ?? -Infinity)) putPending({ key, updatedAt, value }, "sync");
+    };
+
+    /** Adds `value` to the outbox as an edit made at the device's time `editedAt`, unless the record has an entry. */
+    const restoreEntry = (editedKey, value, editedAt) => {
+        const key = resolveKey(editedKey);
+        const updatedAt = Math.max(0, Math.round(editedAt + settings.getSetting("syncClockOffsetMs")));
+        if (!table.get(key)) putPending({ key, updatedAt, value }, "app");
     };
 
     const updateEntries = async (keys, getChanges) => {
@@ -148,11 +156,13 @@ export const createLedger = ({ adapters: { clock }, library, settings }) => {
         resolveKey,
         recordUserEdit,
         setFetchedFields: (key, fetchedFields) => table.update(key, { fetchedFields }),
+        setFeedId: (key, feedId) => table.update(key, { feedId }),
         setUpdatedAt: (key, updatedAt) => table.update(key, { updatedAt }),
         putPending,
         putAcknowledged,
         acknowledgeVersion,
         copyVersion,
+        restoreEntry,
         markAllPending,
         restampPending,
     };

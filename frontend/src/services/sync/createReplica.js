@@ -7,6 +7,7 @@ import { createLedger } from "./createLedger";
 import { createRecordMerger } from "./createRecordMerger";
 import { recordLibraryChanges } from "./recordLibraryChanges";
 import { COLLECTION_TYPES, isAlias, parseRecordKey, pickFields } from "./recordTypes";
+import { restoreCollectionEntries, restoreItemEntries } from "./restoreMissingEntries";
 
 /** This device's copy of the data set: the ledger, and the parts that keep it and the library in step. */
 export const createReplica = (services) => {
@@ -61,9 +62,14 @@ export const createReplica = (services) => {
     const open = async () => {
         const yieldIfDue = createYielder();
         if (!ledger.isLoaded()) await ledger.load();
-        // The server still has the acknowledged entries of a ledger chunk that could not be read.
-        if (library.statusStore.getState().corruptValueCount > 0) settings.putSetting("syncCursor", null);
+        const hasLostValues = library.statusStore.getState().corruptValueCount > 0;
+        if (hasLostValues) {
+            // The server still has the acknowledged entries and the kept items of a chunk that could not be read.
+            settings.putSetting("syncCursor", null);
+            restoreCollectionEntries(parts);
+        }
         await applyCollections(yieldIfDue);
+        if (hasLostValues) await restoreItemEntries(parts, yieldIfDue);
         for (const feed of library.feeds.getAll()) await itemStateApplier.applyFeedEntries(feed.syncKey, yieldIfDue);
         // Start-up repairs the library next, which does the same work.
         hasChangedCollections = false;

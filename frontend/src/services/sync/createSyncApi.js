@@ -2,6 +2,7 @@ import { parseISO } from "date-fns/parseISO";
 import createClient from "openapi-fetch";
 
 import { createAppError } from "../../utils/createAppError";
+import { parseDate } from "../feeds/parsing/parseDate";
 import { parseRetryAfter } from "../network/createStatusError";
 
 /** @typedef {import("./generated/api").paths} Paths */
@@ -33,7 +34,12 @@ const createResponseError = ({ status, headers }, body, now) => {
 const isPullResponse = (data) =>
     Array.isArray(data?.records) && typeof data.nextSince === "string" && typeof data.generationId === "string";
 
-/** The HTTP calls of one data set. `signal` cancels them all. */
+const getServerTime = ({ headers }) => {
+    const isoDate = parseDate(headers.get("date"));
+    return isoDate ? parseISO(isoDate).getTime() : null;
+};
+
+/** The HTTP calls of one data set. `signal` cancels them all. A result also has `serverTime`, which can be null. */
 export const createSyncApi = ({ adapters, connectivity }, { serverUrl, token, signal }) => {
     /** @type {import("openapi-fetch").Client<Paths>} */
     const client = createClient({ baseUrl: serverUrl, headers: { Authorization: `Bearer ${token}` } });
@@ -58,7 +64,9 @@ export const createSyncApi = ({ adapters, connectivity }, { serverUrl, token, si
         signal?.addEventListener("abort", abortRequest);
         try {
             const result = await callClient({ fetch: (request) => sendRequest(request, controller.signal) });
-            if (result.response.ok && isExpectedResult(result)) return result.data;
+            if (result.response.ok && isExpectedResult(result)) {
+                return { ...result.data, serverTime: getServerTime(result.response) };
+            }
             throw createResponseError(result.response, result.error, adapters.clock.getTime());
         } catch (cause) {
             if (cause.isAppError) throw cause;

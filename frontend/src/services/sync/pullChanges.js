@@ -3,6 +3,7 @@ import { isSameValue, RECORD_TYPE_NAMES } from "./recordTypes";
 
 // A flush serializes each changed chunk in one task, and in the worst case every record is in another chunk.
 const FLUSH_INTERVAL_RECORD_COUNT = 50;
+const CLOCK_TOLERANCE_MS = 60_000;
 
 /** Compares as the server does: the later version wins, and on a tie the bytewise greater payload. */
 const mergeRecord = async (run, { remote, payload }, yieldIfDue) => {
@@ -55,6 +56,16 @@ const pullPage = async ({ api, pageSize }, since) => {
     }
 };
 
+/** An offset that outlives the error of the device's clock would make its edits lose to earlier ones. */
+const updateClockOffset = ({ adapters: { clock }, settings }, serverTime) => {
+    const offsetMs = settings.getSetting("syncClockOffsetMs");
+    if (offsetMs === 0 || serverTime === null) return;
+    const measuredOffsetMs = serverTime - clock.getTime();
+    if (measuredOffsetMs > -CLOCK_TOLERANCE_MS) settings.putSetting("syncClockOffsetMs", 0);
+    else if (measuredOffsetMs > offsetMs + CLOCK_TOLERANCE_MS)
+        settings.putSetting("syncClockOffsetMs", measuredOffsetMs);
+};
+
 /**
  * Pulls and applies every record after the stored cursor. Returns the number of records that could not be read.
  * The cursor is `{ serverUrl, generationId, typeNames, since }`.
@@ -71,6 +82,7 @@ export const pullChanges = async (run) => {
     let unreadableCount = 0;
     for (let hasMore = true; hasMore;) {
         const page = await pullPage(run, cursor.since);
+        updateClockOffset(run, page.serverTime);
         if (page.generationId !== cursor.generationId) {
             await replica.ledger.markAllPending();
             const wasPulledFromStart = cursor.since === undefined;

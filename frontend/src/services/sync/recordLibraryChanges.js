@@ -26,6 +26,8 @@ export const recordLibraryChanges = ({ library: { categories, feeds, filters, it
     recordCollection("filter", filters, "id");
     recordCollection("feed", feeds, "syncKey");
 
+    feeds.subscribe(({ next }) => next && ledger.setFeedId(createRecordKey("feed", next.syncKey), next.id));
+
     feeds.subscribe(({ previous, next, origin }) => {
         if (origin !== "app" || !previous || !next || !ledger.isLoaded()) return;
         const changedNames = FETCHED_FEED_FIELDS.filter((name) => previous[name] !== next[name]);
@@ -34,17 +36,15 @@ export const recordLibraryChanges = ({ library: { categories, feeds, filters, it
         ledger.setFetchedFields(entry.key, { ...entry.fetchedFields, ...pickFields(next, changedNames) });
     });
 
-    /** A device that first fetches the item after its guid has changed knows it by the new id alone. */
-    const copyStatesToNewId = (previous, next) => {
-        for (const type of ITEM_TYPE_NAMES) {
-            const entry = ledger.getEntry(ledger.resolveKey(getItemRecordKey(type, previous)));
-            if (entry) ledger.copyVersion(entry, ledger.resolveKey(getItemRecordKey(type, next)));
-        }
+    /** Pushes the save again, now with the full text. One millisecond replaces the earlier push but no later edit. */
+    const recordFullText = (item) => {
+        const entry = ledger.getEntry(ledger.resolveKey(getItemRecordKey("savedItem", item)));
+        if (entry) ledger.putPending({ ...entry, updatedAt: entry.updatedAt + 1 }, "user");
     };
 
     items.subscribe(({ previous, next, origin }) => {
         if (!previous || !next) return;
-        if (previous.id !== next.id && ledger.isLoaded()) copyStatesToNewId(previous, next);
+        if (origin === "app" && next.saved && next.fullFile && !previous.fullFile) recordFullText(next);
         if (origin !== "user") return;
         for (const type of ITEM_TYPE_NAMES) {
             const { fieldNames, getValue } = ITEM_TYPES[type];

@@ -55,7 +55,10 @@ export const COLLECTION_TYPES = {
     },
 };
 
-/** The types whose records are keyed by `type`, the feed's sync key as `id`, and `itemId`. */
+/**
+ * The types whose records are keyed by `type`, the feed's sync key as `id`, and `itemId`.
+ * While `keepsItem(value)` is true, every device has the item, whether or not its feed lists it.
+ */
 export const ITEM_TYPES = {
     readState: {
         fieldNames: ["read"],
@@ -66,14 +69,20 @@ export const ITEM_TYPES = {
         fieldNames: ["saved", "savedAt"],
         isValid: (value) => typeof value.saved === "boolean",
         getValue: ({ saved, savedAt }) => ({ saved, savedAt }),
+        keepsItem: (value) => value.saved,
     },
     playbackPosition: {
         fieldNames: ["playPositionSec", "lastPlayedAt"],
         isValid: (value) => value.playPositionSec >= 0,
         getValue: ({ playPositionSec, lastPlayedAt }) => ({ playPositionSec, lastPlayedAt }),
+        keepsItem: (value) => value.playPositionSec > 0,
     },
     // Its value is `{ sortIndex }`, or null once the episode has left the queue.
-    queueEntry: { fieldNames: [], isValid: (value) => Number.isFinite(value.sortIndex) },
+    queueEntry: {
+        fieldNames: [],
+        isValid: (value) => Number.isFinite(value.sortIndex),
+        keepsItem: (value) => value !== null,
+    },
 };
 
 export const ITEM_TYPE_NAMES = Object.keys(ITEM_TYPES);

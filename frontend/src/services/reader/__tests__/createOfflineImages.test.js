@@ -104,3 +104,23 @@ test("the files of an unsaved article are deleted by the next scheduled run", as
     await services.runBackgroundTask();
     expect(await adapters.fileStorage.listFiles("images")).toEqual([]);
 });
+
+test("other tasks run between the images of articles that are saved at once", async () => {
+    const adapters = createFakeAdapters();
+    const services = createServices(adapters);
+    const html = `<img src="${IMAGE_URL}">${buildParagraphs(4)}`;
+    const itemKeys = await loadJournal(services, [{ html }, { html }, { html }]);
+    const events = [];
+    let timeMs = Date.now();
+    const timeSpy = jest.spyOn(Date, "now").mockImplementation(() => timeMs);
+    adapters.fetch.setResponse(IMAGE_URL, () => {
+        timeMs += 100;
+        events.push("request");
+        setTimeout(() => events.push("task"), 0);
+        return IMAGE_RESPONSE;
+    });
+    await Promise.all(itemKeys.map((itemKey) => services.itemStates.setSaved(itemKey, true)));
+    await services.offlineImages.waitForPendingImages();
+    timeSpy.mockRestore();
+    expect(events.slice(0, 5)).toEqual(["request", "task", "request", "task", "request"]);
+});

@@ -48,6 +48,13 @@ describe("feeds, categories and filters", () => {
         expect(tablet.getFeed(NEWS_URL)).toMatchObject({ hasCredentials: false, lastErrorCode: "password-required" });
     });
 
+    test("a title that this version's form would refuse does not block sync", async () => {
+        const { phone, tablet, syncDevices } = await createPairedDevices();
+        phone.library.feeds.update(phone.getFeed(NEWS_URL).id, { title: "x".repeat(1000), muted: true }, "user");
+        await syncDevices(phone, tablet);
+        expect([tablet.getSyncState().error, tablet.getFeed(NEWS_URL).muted]).toEqual([null, true]);
+    });
+
     test("a filter hides items on the other device until it is deleted", async () => {
         const { phone, tablet, syncDevices } = await createPairedDevices();
         await phone.filters.addFilter({ term: "second" });
