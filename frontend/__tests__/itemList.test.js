@@ -136,7 +136,7 @@ test("Refresh is disabled offline", async () => {
     expect(await findButton("Refresh, Offline")).toBeDisabled();
 });
 
-test("a failed refresh keeps the items and offers Retry and Edit Feed", async () => {
+test("a failed refresh keeps the items and offers Retry and Edit feed", async () => {
     const { adapters } = await renderGazetteList();
     adapters.fetch.setResponse(GAZETTE_URL, { status: 404 });
 

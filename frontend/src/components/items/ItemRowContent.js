@@ -52,7 +52,6 @@ const SourceLine = ({ item, feed, texts, query, showsSource }) => {
     const isLargeText = useIsLargeText();
     return (
         <View className={`mb-1.5 flex-row items-center gap-x-1.5 pl-8 ${isLargeText ? "flex-wrap" : ""}`}>
-            {" "}
             {showsSource && !isEpisode(item) && !isLargeText && (
                 <Artwork url={feed?.iconUrl} title={feed?.title} size={16} />
             )}
@@ -64,8 +63,8 @@ const SourceLine = ({ item, feed, texts, query, showsSource }) => {
                 color={item.read ? "textMuted" : "textSecondary"}
                 numberOfLines={1}
                 className={isLargeText ? "max-w-full grow" : "flex-1"}
-            />{" "}
-            <Timestamp text={texts.time} isSaved={item.saved} />{" "}
+            />
+            <Timestamp text={texts.time} isSaved={item.saved} />
         </View>
     );
 };
@@ -125,7 +124,6 @@ const CompactContent = ({ item, feed, texts, query, showsSource }) => {
         <View className={`min-h-touch flex-row items-center py-1 ${isEpisode(item) ? "pr-14" : "pr-4"}`}>
             <UnreadDot isUnread={!item.read} />
             <View className={`flex-1 ${isLargeText ? "" : "flex-row items-center gap-2"}`}>
-                {" "}
                 {showsSource && !isLargeText && <Artwork url={feed?.iconUrl} title={feed?.title} size={20} />}
                 <Title
                     text={texts.title}
@@ -135,9 +133,9 @@ const CompactContent = ({ item, feed, texts, query, showsSource }) => {
                     weight="medium"
                     numberOfLines={isLargeText ? 3 : 1}
                     className={isLargeText ? "" : "flex-1"}
-                />{" "}
-                <Timestamp text={texts.time} isSaved={item.saved} />{" "}
-            </View>{" "}
+                />
+                <Timestamp text={texts.time} isSaved={item.saved} />
+            </View>
         </View>
     );
 };
