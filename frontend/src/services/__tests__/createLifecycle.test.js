@@ -128,7 +128,7 @@ describe("a background refresh that overlaps the user's edits", () => {
     ])("does not report its failure on a feed whose %s has been corrected", async (_, url) => {
         const correctFeed = () => {
             app.publish(["First"], { url });
-            return app.subscriptions.changeFeedSource(feedId, url, { username: "ada", password: "x" });
+            return app.subscriptions.changeFeedSource(feedId, url, { username: "member", password: "x" });
         };
         await editDuringRequest(correctFeed, { status: 401 });
         expect(app.getFeed(url).lastError).toBeNull();

@@ -17,7 +17,7 @@ const createEditedLibrary = async () => {
     const app = await createLibraryHarness();
     const feedId = await app.subscribe(buildTitles(4), { etag: "v1" });
     await app.subscribe(EPISODES, { url: OTHER_FEED_URL, etag: "v1" });
-    await app.subscriptions.changeFeedSource(feedId, FEED_URL, { username: "ada", password: "x" });
+    await app.subscriptions.changeFeedSource(feedId, FEED_URL, { username: "member", password: "x" });
     await app.subscriptions.updateFeed(feedId, { keepLimit: 3, newCategoryName: "Crafts" });
     await app.markRead("Item 1");
     await app.saveItem("Item 4");

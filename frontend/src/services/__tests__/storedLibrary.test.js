@@ -62,7 +62,7 @@ describe("a library stored by version 1", () => {
         );
         expect(app.getRequests(FEED_URL)[0].headers).toMatchObject({
             "if-none-match": '"v1"',
-            authorization: "Basic YWRhOmV4YW1wbGU=",
+            authorization: "Basic bWVtYmVyOmV4YW1wbGU=",
         });
         expect(app.listTitles({ type: "feed", id: app.getFeed().id })).toEqual(["New", "Read", "Saved", "Unread"]);
     });

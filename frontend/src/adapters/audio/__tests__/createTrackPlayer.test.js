@@ -8,7 +8,7 @@ import { createTrackPlayer } from "../createTrackPlayer";
 const METADATA = { title: "Episode", artist: "9:59 left · Show", album: "Show" };
 const LOAD_OPTIONS = {
     uri: "https://media.example/1.mp3",
-    headers: { "User-Agent": "Dogear", Authorization: `Basic ${btoa("ada:p@ss:%41/")}` },
+    headers: { "User-Agent": "Dogear", Authorization: `Basic ${btoa("member:p@ss:%41/")}` },
     positionSec: 60,
     speed: 1,
     shouldPlay: true,
@@ -56,7 +56,7 @@ test("a login is a header on Android and part of the URL on iOS", () => {
     expect([device.track.url, device.track.headers]).toEqual(
         Platform.OS === "android"
             ? [LOAD_OPTIONS.uri, { Authorization: LOAD_OPTIONS.headers.Authorization }]
-            : ["https://ada:p%40ss%3A%2541%2F@media.example/1.mp3", {}],
+            : ["https://member:p%40ss%3A%2541%2F@media.example/1.mp3", {}],
     );
 });
 

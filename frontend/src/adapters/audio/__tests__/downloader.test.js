@@ -89,12 +89,12 @@ test("the file of an ended process can be resumed on Android only", async () => 
 });
 
 test("a login is a header on Android and part of the URL on iOS", () => {
-    const headers = { ...REQUEST.headers, Authorization: `Basic ${btoa("ada:secret")}` };
+    const headers = { ...REQUEST.headers, Authorization: `Basic ${btoa("member:secret")}` };
     downloadFile({ headers });
     expect([DownloadTask.mock.lastCall[0], task.options.headers]).toEqual(
         Platform.OS === "android"
             ? [REQUEST.url, headers]
-            : ["https://ada:secret@media.example/1.mp3", REQUEST.headers],
+            : ["https://member:secret@media.example/1.mp3", REQUEST.headers],
     );
 });
 

@@ -120,7 +120,7 @@ describe("resuming", () => {
 
     test("resume data of a password-protected episode is not stored", async () => {
         const { keys, downloads } = await createPartialHarness({
-            feedUrl: "https://ada:secret@show.example/feed.xml",
+            feedUrl: "https://member:secret@show.example/feed.xml",
             episodes: [{ url: "https://show.example/0.mp3" }],
         });
         await downloads.pause(keys[0]);

@@ -33,7 +33,7 @@ test("every queue entry is removed", async () => {
 });
 
 test("the credentials are deleted", async () => {
-    await app.subscriptions.changeFeedSource(feedId, FEED_URL, { username: "ada", password: "x" });
+    await app.subscriptions.changeFeedSource(feedId, FEED_URL, { username: "member", password: "x" });
     await app.feedRemover.deleteFeed(feedId);
     expect(app.adapters.secretStorage.secrets.size).toBe(0);
 });

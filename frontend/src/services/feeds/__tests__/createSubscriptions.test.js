@@ -82,7 +82,7 @@ describe("subscribing", () => {
         "a failed write to %s leaves no feed, file, secret or sync record",
         async (fullStorageName) => {
             app.adapters.writeFaults.fillDisk(({ storageName }) => storageName === fullStorageName);
-            await expect(addFeed(FEED_URL, { username: "ada", password: "x" })).rejects.toMatchObject({
+            await expect(addFeed(FEED_URL, { username: "member", password: "x" })).rejects.toMatchObject({
                 code: "write-failed",
             });
             app.adapters.writeFaults.clear();
@@ -106,7 +106,7 @@ describe("subscribing", () => {
 });
 
 describe("credentials", () => {
-    const ADDRESS = "https://ada:s3cret%@kiln.example/feed.xml";
+    const ADDRESS = "https://member:s3cret%@kiln.example/feed.xml";
     const getLastAuthorization = (url) => app.getRequests(url).at(-1).headers.authorization;
 
     test("those in an address are stored only as a secret, even after a failure", async () => {
@@ -119,10 +119,10 @@ describe("credentials", () => {
     });
 
     test("are sent by a refresh after a restart", async () => {
-        const feedId = await addFeed(FEED_URL, { username: "ada", password: "x" });
+        const feedId = await addFeed(FEED_URL, { username: "member", password: "x" });
         await app.restart();
         await app.refresh.refreshFeed(feedId);
-        expect(getLastAuthorization()).toBe("Basic YWRhOng=");
+        expect(getLastAuthorization()).toBe("Basic bWVtYmVyOng=");
     });
 
     test("are not sent after the feed has moved to another host", async () => {
@@ -138,7 +138,7 @@ describe("credentials", () => {
     });
 
     test("are never tried over http for an address without a scheme", async () => {
-        await expect(addFeed("ada:x@old.example")).rejects.toMatchObject({ code: "unreachable" });
+        await expect(addFeed("member:x@old.example")).rejects.toMatchObject({ code: "unreachable" });
         expect(app.getRequests("http://old.example/")).toEqual([]);
     });
 

@@ -46,7 +46,7 @@ export const readPlainText = (element) => {
 
 export const readDate = (element) => parseDate(getText(element));
 
-/** Reads an Atom person or an RSS author, and drops the address from "ann@example.com (Ann)". */
+/** Reads an Atom person or an RSS author, and drops the address from "desk@example.com (Desk)". */
 export const readPersonName = (element) => {
     const nameElement = element.children.length > 0 && (findChild(element, "atom:name") ?? findChild(element, "name"));
     const name = readPlainText(nameElement || element);

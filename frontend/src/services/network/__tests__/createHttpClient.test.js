@@ -4,7 +4,7 @@ import { createConnectivity } from "../createConnectivity";
 import { createHttpClient, USER_AGENT } from "../createHttpClient";
 
 const PAGE_URL = "https://kiln.example/page";
-const CREDENTIALS = { origin: "https://kiln.example", username: "ada", password: "pässword" };
+const CREDENTIALS = { origin: "https://kiln.example", username: "member", password: "pässword" };
 
 const setUp = () => {
     const adapters = createFakeAdapters();
@@ -135,7 +135,7 @@ describe("redirects", () => {
         redirect(PAGE_URL, url);
         fetch.setResponse(url, {});
         await fetchPage({ credentials: CREDENTIALS });
-        const header = "Basic YWRhOnDDpHNzd29yZA==";
+        const header = "Basic bWVtYmVyOnDDpHNzd29yZA==";
         expect(fetch.requests.map(({ headers }) => headers.authorization)).toEqual([
             header,
             isSent ? header : undefined,

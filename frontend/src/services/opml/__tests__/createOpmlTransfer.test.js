@@ -79,8 +79,8 @@ test("an export imports again to the same list", async () => {
 });
 
 test("a password in an imported address is used, and reaches neither the title nor an export", async () => {
-    const address = "ada:s3cret@kiln.example/feed.xml";
+    const address = "member:s3cret@kiln.example/feed.xml";
     await importText(buildOpml([{ url: `https://${address}`, title: address }]));
-    expect(app.getRequests()[0].headers.authorization).toBe("Basic YWRhOnMzY3JldA==");
+    expect(app.getRequests()[0].headers.authorization).toBe("Basic bWVtYmVyOnMzY3JldA==");
     expect(await exportText()).not.toContain("s3cret");
 });

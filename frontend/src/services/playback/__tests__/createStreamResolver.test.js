@@ -2,9 +2,9 @@ import { createListeningHarness, getAudioUrl } from "../../../../dev/testing/cre
 import { removeAnalyticsPrefixes } from "../removeAnalyticsPrefixes";
 
 const PREFIXED_URL = "https://pdst.fm/e/media.example/0.mp3";
-const PRIVATE_FEED_URL = "https://ada:secret@show.example/feed.xml";
+const PRIVATE_FEED_URL = "https://member:secret@show.example/feed.xml";
 const PRIVATE_AUDIO_URL = "https://show.example/0.mp3";
-const AUTHORIZATION = `Basic ${Buffer.from("ada:secret").toString("base64")}`;
+const AUTHORIZATION = `Basic ${Buffer.from("member:secret").toString("base64")}`;
 
 describe("removeAnalyticsPrefixes", () => {
     test.each([

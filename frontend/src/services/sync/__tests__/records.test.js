@@ -42,7 +42,10 @@ describe("feeds, categories and filters", () => {
         const { phone, tablet, pairDevices, responsesByUrl } = await createUnpairedDevices();
         phone.adapters.fetch.setResponse(NEWS_URL, responsesByUrl.get(NEWS_URL));
         responsesByUrl.set(NEWS_URL, { status: 401 });
-        const { download } = await phone.subscriptions.previewFeed(NEWS_URL, { username: "ann", password: "secret" });
+        const { download } = await phone.subscriptions.previewFeed(NEWS_URL, {
+            username: "member",
+            password: "secret",
+        });
         await phone.subscriptions.subscribe(download);
         await pairDevices(phone, tablet);
         expect(tablet.getFeed(NEWS_URL)).toMatchObject({ hasCredentials: false, lastErrorCode: "password-required" });
