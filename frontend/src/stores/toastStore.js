@@ -7,7 +7,7 @@ export const createToastStore = () => {
     return createStore((set) => ({
         toast: null,
         hostIds: [],
-        showToast: (toast) => set({ toast: { ...toast, id: nextToastId++ } }),
+        showToast: (toast) => set({ toast: { ...toast, id: nextToastId++, shownAt: Date.now() } }),
         dismissToast: (toastId) => set((state) => (state.toast?.id === toastId ? { toast: null } : state)),
         addHost: (hostId) => set(({ hostIds }) => ({ hostIds: [...hostIds, hostId] })),
         removeHost: (hostId) => set(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) })),

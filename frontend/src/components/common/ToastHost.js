@@ -12,17 +12,18 @@ const MESSAGE_TIMEOUT_MS = 3500;
 const EXTENDED_TIMEOUT_MS = 7000;
 const CONTAINER_STYLE = { width: "100%", maxWidth: 520, paddingHorizontal: 16, paddingBottom: 12 };
 
-const Toast = ({ toast: { id, message, action, isError } }) => {
+const Toast = ({ toast: { id, message, action, isError, shownAt } }) => {
     const dismissToast = useToastStore((state) => state.dismissToast);
     const runAction = useAction();
     const opacity = useAnimatedNumber(1, 0);
     const timeoutMs = action || isError ? EXTENDED_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
     useAnnouncement(message);
 
+    // Navigation mounts the toast again in another host, which must not restart its timeout.
     useEffect(() => {
-        const timeoutId = setTimeout(() => dismissToast(id), timeoutMs);
+        const timeoutId = setTimeout(() => dismissToast(id), shownAt + timeoutMs - Date.now());
         return () => clearTimeout(timeoutId);
-    }, [dismissToast, id, timeoutMs]);
+    }, [dismissToast, id, shownAt, timeoutMs]);
 
     const handleAction = () => {
         dismissToast(id);

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { useState } from "react";
 import { useAction } from "../../../hooks/useAction";
 import { useToast } from "../../../hooks/useToast";
 import { createAppError } from "../../../utils/createAppError";
@@ -10,6 +11,7 @@ import { renderComponent } from "./renderComponent";
 const FEED_ERROR = createAppError("not-a-feed", "The root element is not rss, feed or RDF");
 
 const ToastScreen = ({ onUndo }) => {
+    const [hostKey, setHostKey] = useState(0);
     const { showUndo } = useToast();
     const runAction = useAction();
 
@@ -17,7 +19,8 @@ const ToastScreen = ({ onUndo }) => {
         <>
             <Button label="Unsave" onPress={() => showUndo("Removed from Saved", onUndo)} />
             <Button label="Subscribe" onPress={() => runAction(() => Promise.reject(FEED_ERROR))} />
-            <ToastHost />
+            <Button label="Navigate" onPress={() => setHostKey(hostKey + 1)} />
+            <ToastHost key={hostKey} />
         </>
     );
 };
@@ -44,6 +47,18 @@ test("a toast is dismissed after its timeout", async () => {
     expect(screen.getByText("Removed from Saved")).toBeOnTheScreen();
 
     await act(() => jest.runOnlyPendingTimersAsync());
+
+    expect(screen.queryByText("Removed from Saved")).toBeNull();
+});
+
+test("moving to another host does not restart the timeout", async () => {
+    await renderComponent(<ToastScreen />);
+    await pressButton("Unsave");
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    await pressButton("Navigate");
+    expect(screen.getByText("Removed from Saved")).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(2000));
 
     expect(screen.queryByText("Removed from Saved")).toBeNull();
 });
