@@ -17,6 +17,12 @@ describe("the Podcasts tab", () => {
         expect(app.getPathname()).toBe("/add-feed");
     });
 
+    it("disables Add offline", async () => {
+        const prepare = ({ adapters }) => adapters.network.setState({ isOnline: false });
+        await renderWithFeeds([], { route: "/podcasts", prepare });
+        for (const name of ["Add podcast", "Add a podcast"]) expect(await findButton(name)).toBeDisabled();
+    });
+
     it("opens a show from a cover that states its unplayed count", async () => {
         const app = await renderListeningApp();
         await pressControl("Workshop, 3 unplayed");

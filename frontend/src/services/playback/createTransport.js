@@ -190,6 +190,10 @@ export const createTransport = ({
 
     watchFields(store, ["speed"], ({ speed }) => source && runCommand(player.setSpeed(speed)));
 
+    connectivity.subscribeToReconnect(() => {
+        if (store.getState().error?.code === "playback-offline") store.setState({ status: "paused", error: null });
+    });
+
     // A stalled player emits nothing, so this is the one timer in playback. The HTTP client has its own timeout.
     const restartStallTimer = () => {
         clearTimeout(stallTimer);

@@ -62,6 +62,7 @@ const PodcastSections = ({ podcasts, hasQueue }) => {
 
 const PodcastsContent = () => {
     const router = useRouter();
+    const isOffline = useAppStatus((status) => !status.isOnline);
     const podcasts = useFeeds().filter((feed) => feed.kind === "podcast");
     // An article feed can also carry episodes, so these lists can have items without any podcast.
     const hasQueue = useQueue().length > 0;
@@ -75,7 +76,7 @@ const PodcastsContent = () => {
             icon="headset-outline"
             title="No podcasts yet"
             message="Add a show by its feed address, or find one in Discover."
-            action={{ label: "Add a podcast", onPress: () => router.navigate("/add-feed") }}
+            action={{ label: "Add a podcast", isDisabled: isOffline, onPress: () => router.navigate("/add-feed") }}
             secondaryAction={{ label: "Browse Discover", onPress: () => router.navigate("/discover") }}
         />
     );
@@ -84,6 +85,7 @@ const PodcastsContent = () => {
 export const PodcastsScreen = () => {
     const router = useRouter();
     const areItemsLoaded = useAppStatus((status) => status.areItemsLoaded);
+    const isOffline = useAppStatus((status) => !status.isOnline);
 
     const actions = (
         <>
@@ -99,6 +101,7 @@ export const PodcastsScreen = () => {
                 variant="primary"
                 iconSize={24}
                 label="Add podcast"
+                isDisabled={isOffline}
                 onPress={() => router.navigate("/add-feed")}
             />
         </>

@@ -92,6 +92,14 @@ test(`offline, an episode that is not downloaded says "Can't play offline"`, asy
     expect(getErrorMessage(getState().error)).toBe("Can't play offline");
 });
 
+test("reconnecting clears the offline error and leaves the episode paused", async () => {
+    const { keys, playFor, adapters, getState } = await createListeningHarness();
+    adapters.network.setState({ isOnline: false });
+    await playFor(keys[0], 1);
+    adapters.network.setState({ isOnline: true });
+    expect(getState()).toMatchObject({ status: "paused", error: null });
+});
+
 test("a stream that fails after the connection is lost gives the offline error", async () => {
     const { keys, playFor, adapters, player, getState } = await createListeningHarness();
     await playFor(keys[0], 1);
