@@ -27,6 +27,14 @@ test("an empty library offers Discover and Add by URL", async () => {
     expect(await findButton("Add by URL")).toBeEnabled();
 });
 
+test("an empty library leads to sync", async () => {
+    const { getPathname } = await renderWithFeeds([]);
+
+    await pressControl("Sync from another device");
+
+    expect(getPathname()).toBe("/settings/sync");
+});
+
 test("favorites precede the other feeds of their category", async () => {
     await renderWithFeeds([ALMANAC, { ...GAZETTE, fields: { favorite: true } }]);
     await findButton("News, 5 unread");

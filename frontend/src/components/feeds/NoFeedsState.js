@@ -1,10 +1,18 @@
 import { useRouter } from "expo-router";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useAppStatus } from "../../hooks/useAppStatus";
 import { useOpmlImport } from "../../hooks/useOpmlImport";
 import { AppText } from "../common/AppText";
 import { EmptyState } from "../common/EmptyState";
 import { Touchable } from "../common/Touchable";
+
+const TextButton = ({ label, onPress }) => (
+    <Touchable className="min-h-touch justify-center px-4" onPress={onPress}>
+        <AppText variant="secondary" weight="medium" color="textMuted" className="text-center">
+            {label}
+        </AppText>
+    </Touchable>
+);
 
 export const NoFeedsState = () => {
     const router = useRouter();
@@ -26,11 +34,10 @@ export const NoFeedsState = () => {
                     onPress: () => router.push("/add-feed"),
                 }}
             />
-            <Touchable className="-mt-5 min-h-touch justify-center self-center px-4" onPress={importOpml}>
-                <AppText variant="secondary" weight="medium" color="textMuted" className="text-center">
-                    Import an OPML file
-                </AppText>
-            </Touchable>
+            <View className="-mt-5 items-center">
+                <TextButton label="Import an OPML file" onPress={importOpml} />
+                <TextButton label="Sync from another device" onPress={() => router.push("/settings/sync")} />
+            </View>
         </ScrollView>
     );
 };
