@@ -92,3 +92,17 @@ test("a feed link fills in the address, with its percent-encoding, and fetches n
     expect(await screen.findByLabelText("Address")).toHaveDisplayValue(url);
     expect(adapters.fetch.requests).toEqual([]);
 });
+
+test.each([
+    ["a typed address asks first", enterAddress, "/add-feed"],
+    ["a refused address asks nothing", findFeed, "/"],
+])("going back with %s", async (_description, submitAddress, expectedPathname) => {
+    const { getPathname } = await openAddFeed({ status: 404 }, "/");
+    await pressControl("Add by URL");
+    await submitAddress(FEED_URL);
+
+    await pressControl("Back");
+
+    expect(getPathname()).toBe(expectedPathname);
+    expect(screen.queryByText("Discard changes?") !== null).toBe(expectedPathname === "/add-feed");
+});

@@ -22,6 +22,17 @@ test("choosing a silence threshold stores it", async () => {
     expect(services.settings.getSetting("silenceLevel")).toBe("gentle");
 });
 
+test.each([
+    [/^Mark read on scroll/, "markReadOnScroll"],
+    [/^Play episodes to the end/, "playToEnd"],
+])("the switch %s is off by default and sets %s", async (name, settingName) => {
+    const { services } = await renderApp({ route: "/settings/advanced" });
+
+    await fireEvent.press(await screen.findByRole("switch", { name, checked: false }));
+
+    expect(services.settings.getSetting(settingName)).toBe(true);
+});
+
 test("a filter term of more than 60 characters is refused beside its field", async () => {
     await renderApp({ route: "/settings/filters" });
     await fireEvent.changeText(await screen.findByLabelText("Word or phrase to hide"), "a".repeat(61));

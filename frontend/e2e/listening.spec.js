@@ -55,7 +55,7 @@ test("the scrubber seeks and the speed shortens the remaining time", async ({ ap
     await expect(page.getByTestId("remaining-time")).toHaveText(/^−2:[23]\d$/);
 });
 
-test("time saved increases on an episode with 5 s pauses", async ({ app, page }) => {
+test("acceptance check 9: time saved increases on an episode with 5 s pauses", async ({ app, page }) => {
     await app.subscribe(TEST_PODCAST_URL);
     await openShow(app, "Sound Check");
     await getButton(page, "Play Long pauses").click();

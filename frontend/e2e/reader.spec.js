@@ -27,7 +27,11 @@ const expectRead = (app, title, read) => expect.poll(async () => (await getItem(
 const expectFullTextState = (app, state) =>
     expect.poll(async () => (await getItem(app, "Article 1")).fullTextState).toBe(state);
 
-test("check 4: an excerpt-only item shows its full article, with no script element", async ({ app, page, site }) => {
+test("acceptance check 4: an excerpt-only item shows its full article, with no script element", async ({
+    app,
+    page,
+    site,
+}) => {
     site.setRoute(getArticleUrl(1), FULL_PAGE);
     await subscribeToJournal({ app, site }, [EXCERPT]);
     await openFromList(app, "Article 1");
@@ -35,7 +39,11 @@ test("check 4: an excerpt-only item shows its full article, with no script eleme
     await expect(getReaderFrame(page).locator("script")).toHaveCount(0);
 });
 
-test("check 5: a tracking pixel is not requested and a link loses utm_source", async ({ app, page, site }) => {
+test("acceptance check 5: a tracking pixel is not requested and a link loses utm_source", async ({
+    app,
+    page,
+    site,
+}) => {
     const photoUrl = "https://images.example/photo.svg";
     const html = `<p><a href="https://shop.example/offer?id=7&utm_source=feed">The offer</a></p>
         <img src="https://metrics.example/open.gif" width="1" height="1"><img src="${photoUrl}" alt="A photo">`;
@@ -50,7 +58,11 @@ test("check 5: a tracking pixel is not requested and a link loses utm_source", a
     expect(app.getRequestedUrls().filter((url) => /metrics\.example|utm_/.test(url))).toEqual([]);
 });
 
-test("check 11: a saved article opens from Saved offline, in full, under the banner", async ({ app, page, site }) => {
+test("acceptance check 11: a saved article opens from Saved offline, in full, under the banner", async ({
+    app,
+    page,
+    site,
+}) => {
     site.setRoute(getArticleUrl(1), FULL_PAGE);
     await subscribeToJournal({ app, site }, [EXCERPT]);
     await openFromList(app, "Article 1");
@@ -63,7 +75,11 @@ test("check 11: a saved article opens from Saved offline, in full, under the ban
     await expect(page.getByText("Offline – showing saved content").last()).toBeVisible();
 });
 
-test("check 12: the next article renders below the first, which becomes read", async ({ app, page, site }) => {
+test("acceptance check 12: the next article renders below the first, which becomes read", async ({
+    app,
+    page,
+    site,
+}) => {
     await subscribeToJournal({ app, site }, [{}, {}, {}]);
     await openFromList(app, "Article 1");
     await expectRead(app, "Article 1", false);

@@ -35,6 +35,11 @@ describe("lists", () => {
         expect(app.listTitles({ type: "category", id: app.getFeed().categoryId })).toEqual(["New", "Old"]);
     });
 
+    test("a category leaves out its muted feeds", async () => {
+        await app.subscriptions.updateFeed(feedScope.id, { muted: true });
+        expect(app.listTitles({ type: "category", id: null })).toEqual(["Episode"]);
+    });
+
     test("a read item stays in an unread list only while it is retained", async () => {
         const retainedKeys = new Set(await app.markRead("New"));
         expect(app.listTitles(feedScope, { isUnreadOnly: true, retainedKeys })).toEqual(["New", "Old"]);

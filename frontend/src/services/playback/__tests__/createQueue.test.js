@@ -10,6 +10,22 @@ test("addLast appends and addNext prepends", async () => {
     expect(getQueueKeys()).toEqual([keys[2], keys[0], keys[1]]);
 });
 
+test("a keyword filter does not hide a queued episode", async () => {
+    const { keys, services, getItem, getQueueKeys } = await createListeningHarness();
+    await services.queue.addLast(keys[0]);
+    await services.filters.addFilter({ term: getItem(keys[0]).title });
+    expect(getItem(keys[0]).filterIds).toHaveLength(1);
+    expect(getQueueKeys()).toEqual([keys[0]]);
+});
+
+test("an episode of an article feed can be queued and played", async () => {
+    const { keys, feedId, services, playFor, getState, getQueueKeys } = await createListeningHarness();
+    await services.subscriptions.updateFeed(feedId, { kind: "article" });
+    await services.queue.addLast(keys[1]);
+    await playFor(keys[0], 2);
+    expect([getState().status, getQueueKeys()]).toEqual(["playing", [keys[1]]]);
+});
+
 test("a move is one user edit with a fractional sortIndex", async () => {
     const { keys, services } = await createListeningHarness();
     for (const key of keys) await services.queue.addLast(key);
