@@ -43,12 +43,9 @@ export const findDescendants = (element, name, matches = []) => {
     return matches;
 };
 
-/** Objects without any prototype are hash tables, which are slow to fill. Objects with this one inherit nothing too. */
-const EMPTY_PROTOTYPE = Object.create(null);
-
 /** Returns `elements` by name, as arrays in document order. */
 export const groupByName = (elements) => {
-    const groups = Object.create(EMPTY_PROTOTYPE);
+    const groups = Object.create(null);
     for (let index = 0; index < elements.length; index++) {
         const element = elements[index];
         const group = groups[element.name];

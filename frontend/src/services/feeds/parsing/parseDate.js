@@ -5,7 +5,7 @@ const MIN_YEAR = 1000;
 const TWO_DIGIT_YEAR_PIVOT = 70;
 
 // Nearly all dates have one of these two forms, so they are tried before the general parser.
-const RFC_822_PATTERN = /^\w{3}, (\d\d?) (\w{3}) (\d{4}) (\d\d):(\d\d):(\d\d) (?:([+-])(\d\d)(\d\d)|([A-Z]+))$/;
+const RFC_822_PATTERN = /^(?:\w{3}, )?(\d\d?) (\w{3}) (\d{4}) (\d\d):(\d\d):(\d\d) (?:([+-])(\d\d)(\d\d)|([A-Z]+))$/;
 const RFC_3339_PATTERN = /^(\d{4})-(\d\d)-(\d\d)T(\d\d):(\d\d):(\d\d)(\.\d+)?(?:Z|([+-])(\d\d):(\d\d))$/;
 
 const UNIX_TIME_PATTERN = /^(\d{9,10})(\d{3})?$/;
