@@ -32,7 +32,7 @@ test("an empty library leads to sync", async () => {
 
     await pressControl("Sync from another device");
 
-    expect(getPathname()).toBe("/settings/sync");
+    expect(getPathname()).toBe("/join-sync");
 });
 
 test("favorites precede the other feeds of their category", async () => {

@@ -36,7 +36,7 @@ export const NoFeedsState = () => {
             />
             <View className="-mt-5 items-center">
                 <TextButton label="Import an OPML file" onPress={importOpml} />
-                <TextButton label="Sync from another device" onPress={() => router.push("/settings/sync")} />
+                <TextButton label="Sync from another device" onPress={() => router.push("/join-sync")} />
             </View>
         </ScrollView>
     );
