@@ -1,7 +1,7 @@
 import { buildRssFeed } from "../dev/fixtures/buildFeeds.js";
 import { buildArticlePage, buildHomePage, buildParagraphs } from "../dev/fixtures/buildPages.js";
 import { startFlaskServer } from "../dev/syncServer/startFlaskServer.mjs";
-import { findFeed } from "./support/feedActions.js";
+import { findFeed, selectTab } from "./support/feedActions.js";
 import { getRow } from "./support/itemRows.js";
 import { getButton, getEpisodeRow, getPlaybackState } from "./support/listening.js";
 import { getReaderFrame, scrollToArticle } from "./support/reader.js";
@@ -61,8 +61,6 @@ const serveSources = (site) => {
     const headers = { "set-cookie": "visitor=1234; Path=/; Max-Age=86400; Secure; SameSite=None" };
     for (const [url, route] of Object.entries(routes)) site.setRoute(url, { ...route, headers });
 };
-
-const selectTab = (page, name) => page.getByRole("tab", { name }).click();
 
 const browseDiscover = async (page) => {
     await selectTab(page, "Discover");

@@ -20,6 +20,8 @@ export const getButton = (page, name) => page.getByRole("button", { name, exact:
 
 export const getField = (page, name) => page.getByRole("textbox", { name, exact: true });
 
+export const selectTab = (page, name) => page.getByRole("tab", { name }).click();
+
 /** Long-presses the row of the Feeds tab whose name contains `title`. */
 export const openFeedEditor = async (page, title) => {
     await page.getByRole("button", { name: title }).click({ delay: 800 });
