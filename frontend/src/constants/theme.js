@@ -124,8 +124,9 @@ export const TEXT_VARIANTS = {
     caption: { fontSize: 12, lineHeight: 16, letterSpacing: 0, weight: "regular", maxScale: 2 },
 };
 
-/** The limit of the text scale in headers and bars, which do not scroll and must leave room for the content. */
+// Limits of the system text scale in elements that do not scroll and must leave room for the content.
 export const MAX_BAR_FONT_SCALE = 1.25;
+export const MAX_PINNED_FONT_SCALE = 1.5;
 
 // Bright fills, which take black text, are mixed in more weakly so that muted text stays legible on the result.
 const getSoftTintRatio = (scheme, { onFill }) => {

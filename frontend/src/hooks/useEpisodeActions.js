@@ -34,7 +34,7 @@ export const useEpisodeActions = (item) => {
             onPress: () => queueActions.addNext(item.key),
         },
         togglePlayed: {
-            label: item.read ? "Mark unplayed" : "Mark played",
+            label: item.read ? "Mark as unplayed" : "Mark as played",
             icon: item.read ? "checkmark-circle" : "checkmark-circle-outline",
             onPress: readAction.onPress,
         },

@@ -1,11 +1,9 @@
 import { View } from "react-native";
+import { MAX_PINNED_FONT_SCALE } from "../../constants/theme";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
-
-// Up to three banners stay above a screen's scrolling content.
-const MAX_FONT_SCALE = 1.5;
 
 const TONES = {
     neutral: { background: "bg-panel", color: "textSecondary", icon: "information-circle-outline", role: "status" },
@@ -26,14 +24,14 @@ export const Banner = ({ message, tone = "neutral", icon = TONES[tone].icon, act
                 variant="secondary"
                 weight="medium"
                 color={color}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                 className={`py-2 pr-2 ${isLargeText ? "w-full" : "flex-1"}`}
             >
                 {message}
             </AppText>
             {action && (
                 <Touchable className="min-h-touch min-w-touch justify-center px-3" onPress={action.onPress}>
-                    <AppText variant="secondary" weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                    <AppText variant="secondary" weight="semibold" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
                         {action.label}
                     </AppText>
                 </Touchable>

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { Animated, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { MAX_BAR_FONT_SCALE, SPACING } from "../../constants/theme";
+import { MAX_PINNED_FONT_SCALE, SPACING } from "../../constants/theme";
 import { AppModal } from "./AppModal";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -41,7 +41,7 @@ const SheetPanel = ({ title, subtitle, footer, isPadded, onClose, children }) =>
                                 role="heading"
                                 variant="heading"
                                 numberOfLines={3}
-                                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                             >
                                 {title}
                             </AppText>
@@ -49,8 +49,8 @@ const SheetPanel = ({ title, subtitle, footer, isPadded, onClose, children }) =>
                                 <AppText
                                     variant="secondary"
                                     color="textMuted"
-                                    numberOfLines={2}
-                                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                                    numberOfLines={3}
+                                    maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                                 >
                                     {subtitle}
                                 </AppText>

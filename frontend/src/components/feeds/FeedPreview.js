@@ -2,6 +2,7 @@ import { parseISO } from "date-fns/parseISO";
 import { useMemo } from "react";
 import { View } from "react-native";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { cleanImageUrl } from "../../services/content/cleanUrl";
 import { summarizeHtml } from "../../services/content/summarizeHtml";
 import { getHostname } from "../../services/feeds/feedUrl";
@@ -30,6 +31,7 @@ const getLatestItems = ({ url, parsedFeed }) =>
 
 export const FeedPreview = ({ download }) => {
     const now = useCurrentTime();
+    const isLargeText = useIsLargeText();
     const items = useMemo(() => getLatestItems(download), [download]);
     const { title, description, iconUrl, kind } = download.parsedFeed;
     const hostname = getHostname(download.url);
@@ -38,9 +40,9 @@ export const FeedPreview = ({ download }) => {
     return (
         <Card>
             <View className="gap-3 p-4">
-                <View className="flex-row items-center gap-3">
+                <View className={`gap-3 ${isLargeText ? "flex-col" : "flex-row items-center"}`}>
                     <Artwork url={iconUrl && cleanImageUrl(iconUrl)} title={feedTitle} size={52} />
-                    <View className="flex-1">
+                    <View className="shrink">
                         <AppText role="heading" aria-level={2} variant="heading" numberOfLines={3}>
                             {feedTitle}
                         </AppText>

@@ -50,6 +50,7 @@ const Timestamp = ({ text, isSaved }) => (
 
 const SourceLine = ({ item, feed, texts, query, showsSource }) => {
     const isLargeText = useIsLargeText();
+
     return (
         <View className={`mb-1.5 flex-row items-center gap-x-1.5 pl-8 ${isLargeText ? "flex-wrap" : ""}`}>
             {showsSource && !isEpisode(item) && !isLargeText && (
@@ -120,6 +121,7 @@ const EpisodeBody = ({ item, feed, texts, query }) => {
 
 const CompactContent = ({ item, feed, texts, query, showsSource }) => {
     const isLargeText = useIsLargeText();
+
     return (
         <View className={`min-h-touch flex-row items-center py-1 ${isEpisode(item) ? "pr-14" : "pr-4"}`}>
             <UnreadDot isUnread={!item.read} />

@@ -60,7 +60,11 @@ export const EpisodeActions = ({ item, actions }) => {
                 <ActionTile {...actions.toggleQueued} isActive={isQueued} />
                 <ActionTile {...actions.playNext} />
                 <ActionTile {...(removeAction ?? transferAction)} />
-                <ActionTile {...actions.togglePlayed} isActive={item.read} />
+                <ActionTile
+                    {...actions.togglePlayed}
+                    label={item.read ? "Mark unplayed" : "Mark played"}
+                    isActive={item.read}
+                />
             </View>
             {download && <DownloadStatus download={download} transferAction={transferAction} />}
         </Card>
