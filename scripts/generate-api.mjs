@@ -6,8 +6,7 @@ import { dirname, join } from "node:path";
 import { parseArgs } from "node:util";
 
 import generateTypes, { astToString, COMMENT_HEADER } from "openapi-typescript";
-
-const ROOT_DIRECTORY = join(import.meta.dirname, "..");
+import { ROOT_DIRECTORY } from "./support/commands.mjs";
 
 const { values } = parseArgs({ options: { check: { type: "boolean" } } });
 

@@ -4,9 +4,8 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { PLATFORMS, readBundleSources } from "./support/bundleSources.mjs";
-import { FRONTEND_DIRECTORY } from "./support/commands.mjs";
+import { FRONTEND_DIRECTORY, ROOT_DIRECTORY } from "./support/commands.mjs";
 
-const PROJECT_DIRECTORY = path.dirname(FRONTEND_DIRECTORY);
 const OUTPUT_PATH = path.join(FRONTEND_DIRECTORY, "src/constants/generated/licenses.json");
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(?:@[^/]+\/)?[^/]+/;
 
@@ -52,7 +51,7 @@ const dependencyDirectories = Object.keys(JSON.parse(readText(FRONTEND_DIRECTORY
 );
 
 const packageNotices = [...new Set([...dependencyDirectories, ...bundledDirectories])]
-    .map((directory) => [FRONTEND_DIRECTORY, PROJECT_DIRECTORY].map((root) => path.join(root, directory)))
+    .map((directory) => [FRONTEND_DIRECTORY, ROOT_DIRECTORY].map((root) => path.join(root, directory)))
     .map((candidates) => candidates.find((directory) => existsSync(path.join(directory, "package.json"))))
     .filter(Boolean)
     .map(readPackageNotice);
