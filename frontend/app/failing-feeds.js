@@ -9,7 +9,7 @@ import { useAppStatus } from "../src/hooks/useAppStatus";
 import { useGoBack } from "../src/hooks/useGoBack";
 import { useFeeds } from "../src/hooks/useLibrary";
 
-const FailingFeedsScreen = () => {
+const FailingFeedsRoute = () => {
     const { refresh } = useServices();
     const goBack = useGoBack();
     const [runAction, isRetrying] = usePendingAction();
@@ -43,4 +43,4 @@ const FailingFeedsScreen = () => {
     );
 };
 
-export default FailingFeedsScreen;
+export default FailingFeedsRoute;

@@ -5,7 +5,7 @@ import { TabHeader } from "../../src/components/common/TabHeader";
 import { DirectorySearchResults } from "../../src/components/discover/DirectorySearchResults";
 import { TopicGrid } from "../../src/components/discover/TopicGrid";
 
-const DiscoverScreen = () => {
+const DiscoverRoute = () => {
     const [searchText, setSearchText] = useState("");
     const query = useDeferredValue(searchText.trim());
 
@@ -22,4 +22,4 @@ const DiscoverScreen = () => {
     );
 };
 
-export default DiscoverScreen;
+export default DiscoverRoute;

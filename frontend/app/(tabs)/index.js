@@ -4,7 +4,7 @@ import { FeedsHeader } from "../../src/components/feeds/FeedsHeader";
 import { NoFeedsState } from "../../src/components/feeds/NoFeedsState";
 import { useFeeds } from "../../src/hooks/useLibrary";
 
-const FeedsScreen = () => {
+const FeedsRoute = () => {
     const feeds = useFeeds();
 
     return (
@@ -14,4 +14,4 @@ const FeedsScreen = () => {
     );
 };
 
-export default FeedsScreen;
+export default FeedsRoute;

@@ -8,7 +8,7 @@ import { Sheet } from "../../src/components/common/Sheet";
 import notices from "../../src/constants/generated/licenses.json";
 
 const LicensesRoute = () => {
-    const [openNotice, setOpenNotice] = useState(null);
+    const [selectedNotice, setSelectedNotice] = useState(null);
 
     return (
         <Screen hasMiniPlayer header={<DetailHeader title="Licenses" />}>
@@ -20,13 +20,17 @@ const LicensesRoute = () => {
                         title={notice.name}
                         subtitle={notice.license}
                         hasChevron
-                        onPress={() => setOpenNotice(notice)}
+                        onPress={() => setSelectedNotice(notice)}
                     />
                 )}
             />
-            <Sheet isVisible={openNotice !== null} title={openNotice?.name} onClose={() => setOpenNotice(null)}>
+            <Sheet
+                isVisible={selectedNotice !== null}
+                title={selectedNotice?.name}
+                onClose={() => setSelectedNotice(null)}
+            >
                 <AppText variant="caption" color="textSecondary" selectable>
-                    {openNotice?.text}
+                    {selectedNotice?.text}
                 </AppText>
             </Sheet>
         </Screen>

@@ -4,7 +4,7 @@ import { Screen } from "../../src/components/common/Screen";
 import { DirectorySection } from "../../src/components/discover/DirectorySection";
 import { DIRECTORY_TOPICS } from "../../src/constants/directory";
 
-const TopicScreen = () => {
+const TopicRoute = () => {
     const { id } = useLocalSearchParams();
     const topic = DIRECTORY_TOPICS.find((candidate) => candidate.id === id);
     if (!topic) return <Redirect href="/discover" />;
@@ -18,4 +18,4 @@ const TopicScreen = () => {
     );
 };
 
-export default TopicScreen;
+export default TopicRoute;

@@ -1,4 +1,4 @@
-// Sources and licences of these lists are in docs/content.md.
+// Sources and licenses of these lists are in docs/content.md.
 
 const splitWords = (text) => text.trim().split(/\s+/);
 

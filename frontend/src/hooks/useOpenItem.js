@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useCallback } from "react";
 import { isEpisode } from "../services/library/records";
+import { getEpisodeHref } from "../utils/routeHrefs";
 import { useAppStore } from "./AppContext";
 
 /**
@@ -13,10 +14,9 @@ export const useOpenItem = () => {
 
     return useCallback(
         (item, listItemKeys = []) => {
-            const params = { key: item.key };
-            if (isEpisode(item)) return router.navigate({ pathname: "/episode/[key]", params });
+            if (isEpisode(item)) return router.navigate(getEpisodeHref(item.key));
             setReadingList(item.key, listItemKeys);
-            return router.navigate({ pathname: "/reader", params });
+            return router.navigate({ pathname: "/reader", params: { key: item.key } });
         },
         [router, setReadingList],
     );

@@ -13,16 +13,16 @@ export const useSearchExcerpt = (item, query) => {
 
     useEffect(() => {
         if (!needsBody) return undefined;
-        let isCancelled = false;
+        let isCurrent = true;
         const loadSnippet = async () => {
             const { html, baseUrl } = await fullText.readContent(library.items.get(itemKey));
-            if (isCancelled) return;
+            if (!isCurrent) return;
             setBodyMatch({ itemKey, query, snippet: findSnippet(summarizeHtml(html, baseUrl).text, query) });
         };
         // The summary remains a valid excerpt when the article's file cannot be read.
         loadSnippet().catch(() => {});
         return () => {
-            isCancelled = true;
+            isCurrent = false;
         };
     }, [fullText, library, itemKey, query, needsBody]);
 

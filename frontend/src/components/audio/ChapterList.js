@@ -1,4 +1,5 @@
 import { formatClockTime } from "../../utils/formatDuration";
+import { joinLabelParts } from "../../utils/joinText";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
 import { Row } from "../common/Row";
@@ -12,7 +13,7 @@ export const ChapterList = ({ chapters, currentIndex, onSelect }) =>
             <Row
                 key={startSec}
                 title={title}
-                label={[title, startText, isCurrent && "current chapter"].filter(Boolean).join(", ")}
+                label={joinLabelParts([title, startText, isCurrent && "current chapter"])}
                 titleColor={isCurrent ? "accentText" : "text"}
                 titleWeight={isCurrent ? "semibold" : "regular"}
                 hasSeparator={index > 0}

@@ -7,13 +7,14 @@ import { useDownload, useIsQueued } from "../../hooks/usePlayback";
 import { getEpisodeTitle } from "../../services/playback/getEpisodeTitle";
 import { isPartlyPlayed } from "../../services/playback/isPartlyPlayed";
 import { formatShortDate } from "../../utils/formatDate";
+import { joinDetails, joinLabelParts } from "../../utils/joinText";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { ProgressBar } from "../common/ProgressBar";
 import { Touchable } from "../common/Touchable";
 import { EpisodeArtwork } from "./EpisodeArtwork";
-import { describeProgress, joinDetails } from "./episodeText";
+import { describeProgress, getPlayedFraction } from "./episodeText";
 import { PlayButton } from "./PlayButton";
 
 const NARROW_WIDTH = 360;
@@ -77,7 +78,7 @@ export const EpisodeRow = memo(function EpisodeRow({
     const dateText = !(source && isPartlyPlayed(item)) && formatShortDate(item.publishedAt, clock.getTime());
     const rowStatus = status ?? {
         text: joinDetails(dateText, describeProgress(item)),
-        progress: isPartlyPlayed(item) && item.durationSec ? item.playPositionSec / item.durationSec : null,
+        progress: getPlayedFraction(item),
     };
     const openMenu = () => onOpenMenu(itemKey);
     const rowActions = [...actions, { label: "More actions", onPress: openMenu }];
@@ -87,7 +88,7 @@ export const EpisodeRow = memo(function EpisodeRow({
         <View className={`flex-row items-center pr-3.5 ${className}`}>
             {dragHandle}
             <Touchable
-                label={[title, source, rowStatus.text, ...badges.map(({ label }) => label)].filter(Boolean).join(", ")}
+                label={joinLabelParts([title, source, rowStatus.text, ...badges.map(({ label }) => label)])}
                 accessibilityActions={rowActions.map(({ label }) => ({ name: label, label }))}
                 onAccessibilityAction={({ nativeEvent }) =>
                     rowActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()

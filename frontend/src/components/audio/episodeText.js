@@ -2,6 +2,7 @@ import { isPartlyPlayed } from "../../services/playback/isPartlyPlayed";
 import { formatDuration } from "../../utils/formatDuration";
 import { formatBytes, formatQuantity } from "../../utils/formatNumber";
 import { getErrorMessage } from "../../utils/getErrorMessage";
+import { joinDetails } from "../../utils/joinText";
 
 const WAITING_TEXTS = {
     queued: "Waiting to download",
@@ -9,12 +10,14 @@ const WAITING_TEXTS = {
     "waiting-for-network": "Waiting for a connection",
 };
 
-export const joinDetails = (...details) => details.filter(Boolean).join(" · ");
-
 export const formatSpeed = (speed) => `${speed.toFixed(1)}×`;
 
 const getTimeLeftSec = (item) =>
     Math.max(0, (item.durationSec ?? 0) - (isPartlyPlayed(item) ? item.playPositionSec : 0));
+
+/** The share of the episode that has been played, from 0 to 1. Null unless it is partly played and has a duration. */
+export const getPlayedFraction = (item) =>
+    isPartlyPlayed(item) && item.durationSec > 0 ? item.playPositionSec / item.durationSec : null;
 
 /** "38 min", "12 min left" or "Played". Null when the duration is unknown. */
 export const describeProgress = (item) => {

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-/** `progress` is a fraction from 0 to 1. Without a `label` the bar is decorative, for use inside a labelled control. */
+/** `progress` is a fraction from 0 to 1. Without a `label` the bar is decorative, for use inside a labeled control. */
 export const ProgressBar = ({ progress, label, height = 4, className = "" }) => {
     const percent = Math.min(1, Math.max(0, progress || 0)) * 100;
 

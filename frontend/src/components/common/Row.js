@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
+import { joinLabelParts } from "../../utils/joinText";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -33,7 +34,7 @@ export const Row = ({
     const lineLimit = isLargeText ? undefined : numberOfLines;
     const contentClasses = `min-h-[52px] flex-row items-center gap-3 pl-4 ${isLargeText ? "" : "flex-1"}`;
     const hasValue = value !== undefined && value !== null;
-    const defaultLabel = [title, subtitle, hasValue && String(value)].filter(Boolean).join(", ");
+    const defaultLabel = joinLabelParts([title, subtitle, hasValue && String(value)]);
     const valueText = hasValue && (
         <AppText
             color="textMuted"

@@ -5,7 +5,7 @@ import { AppText } from "./AppText";
 import { AppTextInput } from "./AppTextInput";
 import { Icon } from "./Icon";
 
-/** A labelled input. `error` replaces `hint` below it. Remaining props, including `ref`, go to the TextInput. */
+/** A labeled input. `error` replaces `hint` below it. Remaining props, including `ref`, go to the TextInput. */
 export const TextField = ({ label, error, hint, icon, trailing, onFocus, onBlur, className = "", ...inputProps }) => {
     const [isFocused, setIsFocused] = useState(false);
     // The focus border is neutral because a red accent would look like an error.

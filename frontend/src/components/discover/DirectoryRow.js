@@ -5,6 +5,7 @@ import { useAdapters, useAppStore, useServices } from "../../hooks/AppContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useAppStatus } from "../../hooks/useAppStatus";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
+import { getScopeHref } from "../../utils/listScope";
 import { AppText } from "../common/AppText";
 import { Artwork } from "../common/Artwork";
 import { Pill } from "../common/Pill";
@@ -46,7 +47,7 @@ export const DirectoryRow = ({ entry, showsKind }) => {
             style={PILL_STYLE}
             accessibilityLabel={`Added ${entry.title}`}
             accessibilityHint="Opens the feed"
-            onPress={() => router.push({ pathname: "/items", params: { scope: "feed", id: feed.id } })}
+            onPress={() => router.push(getScopeHref("/items", { type: "feed", id: feed.id }))}
         />
     ) : (
         <Pill

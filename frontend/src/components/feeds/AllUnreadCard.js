@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { View } from "react-native";
 import { useUnreadTotal } from "../../hooks/useLibrary";
 import { formatCount } from "../../utils/formatNumber";
+import { getScopeHref } from "../../utils/listScope";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
@@ -18,7 +19,7 @@ export const AllUnreadCard = ({ feeds }) => {
                 label={`All Unread, ${formatCount(unreadCount)} unread`}
                 feedback="highlight"
                 className="min-h-[72px] flex-row items-center gap-3 px-4 py-3"
-                onPress={() => router.push({ pathname: "/items", params: { scope: "unread" } })}
+                onPress={() => router.push(getScopeHref("/items", { type: "unread" }))}
             >
                 <Icon name={hasUnreadItems ? "file-tray-full" : "checkmark-circle"} size={24} color="accentText" />
                 <View className="flex-1">

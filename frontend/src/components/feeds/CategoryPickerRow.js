@@ -15,14 +15,14 @@ export const CategoryPickerRow = ({ control }) => {
         field: { value, onChange },
     } = useController({ control, name: "categoryName" });
     const categories = useCategories();
-    const [openSheet, setOpenSheet] = useState(null);
+    const [visibleSheet, setVisibleSheet] = useState(null);
     const { deferAction, runDeferredAction } = useDeferredAction();
 
     const names = new Set([...categories.map(({ name }) => name), value].filter(Boolean));
     const options = [NO_CATEGORY, ...[...names].map((name) => ({ value: name, label: name }))];
-    const closeSheet = () => setOpenSheet(null);
+    const closeSheet = () => setVisibleSheet(null);
     const promptForName = () => {
-        deferAction(() => setOpenSheet("prompt"));
+        deferAction(() => setVisibleSheet("prompt"));
         closeSheet();
     };
 
@@ -32,10 +32,10 @@ export const CategoryPickerRow = ({ control }) => {
                 title="Category"
                 value={value ?? NO_CATEGORY.label}
                 hasChevron
-                onPress={() => setOpenSheet("picker")}
+                onPress={() => setVisibleSheet("picker")}
             />
             <OptionPickerSheet
-                isVisible={openSheet === "picker"}
+                isVisible={visibleSheet === "picker"}
                 title="Category"
                 options={options}
                 value={value}
@@ -46,7 +46,7 @@ export const CategoryPickerRow = ({ control }) => {
                 <Row title="New category…" titleColor="accentText" titleWeight="medium" onPress={promptForName} />
             </OptionPickerSheet>
             <TextPromptSheet
-                isVisible={openSheet === "prompt"}
+                isVisible={visibleSheet === "prompt"}
                 title="New category"
                 label="Name"
                 submitLabel="Add category"

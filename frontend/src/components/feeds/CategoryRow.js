@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useUnreadTotal } from "../../hooks/useLibrary";
 import { formatCount } from "../../utils/formatNumber";
+import { getScopeHref } from "../../utils/listScope";
 import { AppText } from "../common/AppText";
 import { CountBadge } from "../common/CountBadge";
 import { Icon } from "../common/Icon";
@@ -13,8 +14,7 @@ export const CategoryRow = ({ group, isCollapsed, onToggle }) => {
     const router = useRouter();
     const isLargeText = useIsLargeText();
     const unreadCount = useUnreadTotal(group.feeds);
-    const openTimeline = () =>
-        router.push({ pathname: "/items", params: { scope: "category", id: group.categoryId ?? undefined } });
+    const openTimeline = () => router.push(getScopeHref("/items", { type: "category", id: group.categoryId }));
 
     return (
         <View className="px-4 pt-3">

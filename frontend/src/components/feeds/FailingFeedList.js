@@ -6,6 +6,7 @@ import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useFeedRetry } from "../../hooks/useFeedRetry";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { formatRelativeTime } from "../../utils/formatDate";
+import { getEditFeedHref } from "../../utils/routeHrefs";
 import { AppText } from "../common/AppText";
 import { Artwork } from "../common/Artwork";
 import { Card } from "../common/Card";
@@ -33,7 +34,7 @@ const FailingFeedCard = ({ feed, now }) => {
                     label={`${feed.title}, ${feed.lastError} ${lastSuccess}`}
                     accessibilityHint="Opens Edit Feed"
                     className="flex-1 flex-row gap-3 py-3.5 pl-4 pr-2"
-                    onPress={() => router.push(`/edit-feed/${feed.id}`)}
+                    onPress={() => router.push(getEditFeedHref(feed.id))}
                 >
                     {!isLargeText && <Artwork url={feed.iconUrl} title={feed.title} size={40} className="mt-0.5" />}
                     <View className="flex-1 gap-0.5">

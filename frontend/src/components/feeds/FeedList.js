@@ -3,11 +3,9 @@ import { useRouter, useScrollToTop } from "expo-router";
 import { useMemo, useRef } from "react";
 import { View } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useServices } from "../../hooks/AppContext";
-import { useAction } from "../../hooks/useAction";
 import { useCategories } from "../../hooks/useLibrary";
 import { useRefreshAction } from "../../hooks/useRefreshAction";
-import { useSetting } from "../../hooks/useSettings";
+import { useSettingState } from "../../hooks/useSettings";
 import { groupFeeds } from "../../services/library/groupFeeds";
 import { formatQuantity } from "../../utils/formatNumber";
 import { AppRefreshControl } from "../common/AppRefreshControl";
@@ -40,11 +38,9 @@ const ListHeader = ({ feeds }) => {
 };
 
 export const FeedList = ({ feeds }) => {
-    const { settings } = useServices();
-    const runAction = useAction();
     const [refreshFeeds, isRefreshing] = useRefreshAction();
     const categories = useCategories();
-    const collapsedKeys = useSetting("collapsedCategoryIds");
+    const [collapsedKeys, setCollapsedKeys] = useSettingState("collapsedCategoryIds");
     const listRef = useRef(null);
     useScrollToTop(listRef);
 
@@ -55,7 +51,7 @@ export const FeedList = ({ feeds }) => {
 
     const toggleGroup = ({ key, isCollapsed }) => {
         const nextKeys = isCollapsed ? collapsedKeys.filter((otherKey) => otherKey !== key) : [...collapsedKeys, key];
-        runAction(() => settings.setSetting("collapsedCategoryIds", nextKeys));
+        setCollapsedKeys(nextKeys);
     };
 
     const renderRow = ({ item: row }) =>

@@ -4,6 +4,9 @@ import { View } from "react-native";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useUnreadCount } from "../../hooks/useLibrary";
 import { formatCount } from "../../utils/formatNumber";
+import { joinLabelParts } from "../../utils/joinText";
+import { getScopeHref } from "../../utils/listScope";
+import { getEditFeedHref } from "../../utils/routeHrefs";
 import { Artwork } from "../common/Artwork";
 import { CountBadge } from "../common/CountBadge";
 import { Icon } from "../common/Icon";
@@ -27,7 +30,7 @@ export const FeedRow = memo(({ feed, isLast }) => {
         unreadCount > 0 && `${formatCount(unreadCount)} unread`,
         ...statuses.map(({ label }) => label),
     ];
-    const openEditor = () => router.push(`/edit-feed/${feed.id}`);
+    const openEditor = () => router.push(getEditFeedHref(feed.id));
 
     return (
         <View className={`mx-4 overflow-hidden bg-card ${isLast ? "rounded-b-card" : "rounded-b-none"}`}>
@@ -37,7 +40,7 @@ export const FeedRow = memo(({ feed, isLast }) => {
                     title={feed.title}
                     titleColor={feed.muted ? "textMuted" : "text"}
                     numberOfLines={2}
-                    label={labelParts.filter(Boolean).join(", ")}
+                    label={joinLabelParts(labelParts)}
                     leading={<Artwork url={feed.iconUrl} title={feed.title} size={24} />}
                     accessory={
                         <View className={`items-center gap-2 ${isLargeText ? "flex-col" : "flex-row"}`}>
@@ -49,7 +52,7 @@ export const FeedRow = memo(({ feed, isLast }) => {
                             <CountBadge count={unreadCount} />
                         </View>
                     }
-                    onPress={() => router.push({ pathname: "/items", params: { scope: "feed", id: feed.id } })}
+                    onPress={() => router.push(getScopeHref("/items", { type: "feed", id: feed.id }))}
                     onLongPress={openEditor}
                     accessibilityActions={ACCESSIBILITY_ACTIONS}
                     onAccessibilityAction={openEditor}

@@ -7,6 +7,7 @@ import { useRefreshAction } from "../../hooks/useRefreshAction";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { formatRelativeTime } from "../../utils/formatDate";
 import { formatCount } from "../../utils/formatNumber";
+import { joinDetails } from "../../utils/joinText";
 import { Banner } from "../common/Banner";
 import { IconButton } from "../common/IconButton";
 import { ProgressBar } from "../common/ProgressBar";
@@ -29,7 +30,7 @@ export const FeedsHeader = ({ feeds }) => {
 
     const subtitle = isRefreshing
         ? `Refreshing ${formatCount(completedCount + 1)} of ${formatCount(totalCount)}…`
-        : [describeLastRefresh(feeds, now), isSyncPaused && !isOnline && "Sync paused"].filter(Boolean).join(" · ");
+        : joinDetails(describeLastRefresh(feeds, now), isSyncPaused && !isOnline && "Sync paused");
 
     const actions = (
         <>

@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import { getScopeHref } from "../../utils/listScope";
 import { Pill } from "../common/Pill";
 import { FeedNotice } from "./FeedNotice";
 import { describeSourceError } from "./sourceFields";
@@ -16,7 +17,7 @@ export const LookupError = ({ error, hasLogin }) => {
         <FeedNotice tone="neutral" {...description}>
             <Pill
                 label="Open feed"
-                onPress={() => router.replace({ pathname: "/items", params: { scope: "feed", id: error.feedId } })}
+                onPress={() => router.replace(getScopeHref("/items", { type: "feed", id: error.feedId }))}
             />
         </FeedNotice>
     );

@@ -1,7 +1,7 @@
 const UNCATEGORIZED_KEY = "uncategorized";
 
 /** Returns the value that identifies `group` in the "collapsedCategoryIds" setting. */
-export const getGroupKey = (group) => group.categoryId ?? UNCATEGORIZED_KEY;
+const getGroupKey = (group) => group.categoryId ?? UNCATEGORIZED_KEY;
 
 /** Flattens the result of `groupFeeds` into the rows of a virtualized list, without the feeds of collapsed groups. */
 export const buildFeedListRows = (groups, collapsedKeys) =>

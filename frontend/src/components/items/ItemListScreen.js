@@ -4,9 +4,9 @@ import { useFeed } from "../../hooks/useLibrary";
 import { useListRefresh } from "../../hooks/useListRefresh";
 import { useScopeTitle } from "../../hooks/useScopeTitle";
 import { useSetting } from "../../hooks/useSettings";
+import { getEditFeedHref } from "../../utils/routeHrefs";
 import { AppRefreshControl } from "../common/AppRefreshControl";
-import { DetailHeader } from "../common/DetailHeader";
-import { EmptyState } from "../common/EmptyState";
+import { NotFoundScreen } from "../common/NotFoundScreen";
 import { Screen } from "../common/Screen";
 import { EmptyItemList } from "./EmptyItemList";
 import { FeedErrorNotice } from "./FeedErrorNotice";
@@ -14,20 +14,14 @@ import { ItemList } from "./ItemList";
 import { ItemListHeader } from "./ItemListHeader";
 import { ItemListSkeleton } from "./ItemListSkeleton";
 
-const MissingListScreen = () => {
-    const router = useRouter();
-
-    return (
-        <Screen header={<DetailHeader />} hasMiniPlayer>
-            <EmptyState
-                icon="help-circle-outline"
-                title="List not found"
-                message="Its feed, category or filter has been deleted."
-                action={{ label: "Go to Feeds", onPress: () => router.dismissTo("/") }}
-            />
-        </Screen>
-    );
-};
+const MissingListScreen = () => (
+    <NotFoundScreen
+        hasMiniPlayer
+        icon="help-circle-outline"
+        title="List not found"
+        message="Its feed, category or filter has been deleted."
+    />
+);
 
 const ExistingListScreen = ({ scope, title }) => {
     const router = useRouter();
@@ -40,7 +34,7 @@ const ExistingListScreen = ({ scope, title }) => {
         removeReadItems();
         refreshFeeds();
     };
-    const editFeed = feed && (() => router.push({ pathname: "/edit-feed/[id]", params: { id: feed.id } }));
+    const editFeed = feed && (() => router.push(getEditFeedHref(feed.id)));
     const commandProps = { isRefreshing, onRefresh: refreshList, onEditFeed: editFeed };
     // A show rarely has two episodes in a day, so each row would get its own heading.
     const dayField = feed?.kind === "podcast" ? null : "publishedAt";

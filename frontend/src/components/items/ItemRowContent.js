@@ -2,7 +2,8 @@ import { useWindowDimensions, View } from "react-native";
 import { TEXT_VARIANTS } from "../../constants/theme";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { isEpisode } from "../../services/library/records";
-import { isPartlyPlayed } from "../../services/playback/isPartlyPlayed";
+import { getArtworkUrl } from "../audio/EpisodeArtwork";
+import { getPlayedFraction } from "../audio/episodeText";
 import { AppText } from "../common/AppText";
 import { Artwork } from "../common/Artwork";
 import { Icon } from "../common/Icon";
@@ -89,13 +90,14 @@ const ArticleBody = ({ item, texts, query }) => {
 };
 
 const EpisodeBody = ({ item, feed, texts, query }) => {
+    const playedFraction = getPlayedFraction(item);
     const isLargeText = useIsLargeText();
 
     return (
         <View className="min-h-14 flex-1 flex-row gap-3 pr-12">
             {!isLargeText && (
                 <View className={`mt-0.5 ${getImageOpacityClass(item)}`}>
-                    <Artwork url={item.imageUrl ?? feed?.iconUrl} title={feed?.title} size={EPISODE_ARTWORK_SIZE} />
+                    <Artwork url={getArtworkUrl(item, feed)} title={feed?.title} size={EPISODE_ARTWORK_SIZE} />
                 </View>
             )}
             <View className="flex-1 gap-1">
@@ -106,12 +108,8 @@ const EpisodeBody = ({ item, feed, texts, query }) => {
                     <AppText variant="secondary" color="textMuted" isTabular>
                         {texts.progress}
                     </AppText>
-                    {isPartlyPlayed(item) && item.durationSec > 0 && (
-                        <ProgressBar
-                            progress={item.playPositionSec / item.durationSec}
-                            height={3}
-                            className="ml-1 max-w-24 flex-1"
-                        />
+                    {playedFraction !== null && (
+                        <ProgressBar progress={playedFraction} height={3} className="ml-1 max-w-24 flex-1" />
                     )}
                 </View>
             </View>

@@ -1,16 +1,15 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { useAdapters } from "../../hooks/AppContext";
 import { useBulkRead } from "../../hooks/useBulkRead";
 import { isAggregateScope } from "../../services/library/createItemLists";
 import { ActionMenuSheet } from "../common/ActionMenuSheet";
-
-const DAY_MS = 86_400_000;
 
 export const MarkReadSheet = ({ scope, items, ...sheetProps }) => {
     const { clock } = useAdapters();
     const markItemsRead = useBulkRead(scope);
 
     const markOlderItemsRead = (dayCount) => {
-        const cutoffTime = clock.getTime() - dayCount * DAY_MS;
+        const cutoffTime = clock.getTime() - dayCount * millisecondsInDay;
         return markItemsRead(items.filter((item) => item.publishedAt < cutoffTime));
     };
 

@@ -1,5 +1,6 @@
 import { isEpisode } from "../../services/library/records";
 import { formatAge, formatRelativeTime } from "../../utils/formatDate";
+import { joinLabelParts } from "../../utils/joinText";
 import { describeProgress } from "../audio/episodeText";
 
 /** Microblog items have no title, so their summary serves as one. */
@@ -24,6 +25,8 @@ export const getRowTexts = ({ item, feed, now, isCompact, showsSource = true, ex
 
 /** Returns the accessible name of a row: its states, then its visible text, so that voice control can address it. */
 export const getRowLabel = (rowProps) =>
-    [!rowProps.item.read && "Unread", rowProps.item.saved && "Saved", ...Object.values(getRowTexts(rowProps))]
-        .filter(Boolean)
-        .join(", ");
+    joinLabelParts([
+        !rowProps.item.read && "Unread",
+        rowProps.item.saved && "Saved",
+        ...Object.values(getRowTexts(rowProps)),
+    ]);

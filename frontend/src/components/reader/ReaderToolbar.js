@@ -5,7 +5,7 @@ import { FONT_SIZE_RANGE } from "../../constants/settings";
 import { useAdapters, useServices } from "../../hooks/AppContext";
 import { useAction } from "../../hooks/useAction";
 import { useOpenLink } from "../../hooks/useOpenLink";
-import { useSetting } from "../../hooks/useSettings";
+import { useSettingState } from "../../hooks/useSettings";
 import { cleanLinkUrl } from "../../services/content/cleanUrl";
 import { getArticleTitle } from "../../services/reader/renderArticle";
 import { IconButton } from "../common/IconButton";
@@ -13,9 +13,7 @@ import { Stepper } from "../common/Stepper";
 import { ReaderMenu } from "./ReaderMenu";
 
 const FontSizeControls = ({ onDone }) => {
-    const { settings } = useServices();
-    const runAction = useAction();
-    const fontSize = useSetting("fontSize");
+    const [fontSize, setFontSize] = useSettingState("fontSize");
 
     return (
         <>
@@ -25,7 +23,7 @@ const FontSizeControls = ({ onDone }) => {
                 {...FONT_SIZE_RANGE}
                 isInverse
                 className="mr-2"
-                onChange={(value) => runAction(() => settings.setSetting("fontSize", value))}
+                onChange={setFontSize}
             />
             <IconButton icon="checkmark" variant="primary" label="Done" onPress={onDone} />
         </>

@@ -21,15 +21,15 @@ export const CategoriesScreen = () => {
     const feeds = useFeeds();
     const runAction = useAction();
     const [selectedCategory, setSelectedCategory] = useState(null);
-    const [modalName, setModalName] = useState(null);
-    const closeModal = () => setModalName(null);
+    const [visibleModal, setVisibleModal] = useState(null);
+    const closeModal = () => setVisibleModal(null);
 
     const openMenu = (category) => {
         setSelectedCategory(category);
-        setModalName("menu");
+        setVisibleModal("menu");
     };
 
-    const addButton = <IconButton icon="add" label="New category" onPress={() => setModalName("add")} />;
+    const addButton = <IconButton icon="add" label="New category" onPress={() => setVisibleModal("add")} />;
 
     return (
         <Screen
@@ -42,7 +42,7 @@ export const CategoriesScreen = () => {
                     icon="folder-outline"
                     title="No categories"
                     message="Categories group your feeds on the Feeds tab."
-                    action={{ label: "Add a category", icon: "add", onPress: () => setModalName("add") }}
+                    action={{ label: "Add a category", icon: "add", onPress: () => setVisibleModal("add") }}
                 />
             ) : (
                 <Section footer="Tap a category to rename or delete it. The Feeds tab follows this order.">
@@ -59,21 +59,21 @@ export const CategoriesScreen = () => {
                 </Section>
             )}
             <ActionMenuSheet
-                isVisible={modalName === "menu"}
+                isVisible={visibleModal === "menu"}
                 title={selectedCategory?.name}
                 actions={[
-                    { label: "Rename", icon: "pencil-outline", onPress: () => setModalName("rename") },
+                    { label: "Rename", icon: "pencil-outline", onPress: () => setVisibleModal("rename") },
                     {
                         label: "Delete",
                         icon: "trash-outline",
                         isDestructive: true,
-                        onPress: () => setModalName("delete"),
+                        onPress: () => setVisibleModal("delete"),
                     },
                 ]}
                 onClose={closeModal}
             />
             <TextPromptSheet
-                isVisible={modalName === "add"}
+                isVisible={visibleModal === "add"}
                 title="New category"
                 label="Name"
                 submitLabel="Add"
@@ -82,7 +82,7 @@ export const CategoriesScreen = () => {
                 onClose={closeModal}
             />
             <TextPromptSheet
-                isVisible={modalName === "rename"}
+                isVisible={visibleModal === "rename"}
                 title="Rename category"
                 label="Name"
                 initialValue={selectedCategory?.name}
@@ -91,7 +91,7 @@ export const CategoriesScreen = () => {
                 onClose={closeModal}
             />
             <ConfirmationDialog
-                isVisible={modalName === "delete"}
+                isVisible={visibleModal === "delete"}
                 icon="trash-outline"
                 isDestructive
                 title={`Delete ${selectedCategory?.name}?`}

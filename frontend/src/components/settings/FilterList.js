@@ -5,6 +5,7 @@ import { useHiddenItemCounts } from "../../hooks/useHiddenItemCounts";
 import { useFilters } from "../../hooks/useLibrary";
 import { useToast } from "../../hooks/useToast";
 import { formatQuantity } from "../../utils/formatNumber";
+import { getScopeHref } from "../../utils/listScope";
 import { EmptyState } from "../common/EmptyState";
 import { IconButton } from "../common/IconButton";
 import { ProgressBar } from "../common/ProgressBar";
@@ -55,7 +56,7 @@ export const FilterList = () => {
                     title={filter.term}
                     subtitle={`${describeFields(filter)} · ${describeEffect(filter)}`}
                     hasChevron
-                    onPress={() => router.push({ pathname: "/items", params: { scope: "filter", id: filter.id } })}
+                    onPress={() => router.push(getScopeHref("/items", { type: "filter", id: filter.id }))}
                     trailing={
                         <IconButton
                             icon="trash-outline"

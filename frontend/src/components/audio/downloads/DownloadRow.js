@@ -2,9 +2,10 @@ import { useDownloadActions } from "../../../hooks/useDownloadActions";
 import { useItem } from "../../../hooks/useLibrary";
 import { getEpisodeTitle } from "../../../services/playback/getEpisodeTitle";
 import { formatBytes } from "../../../utils/formatNumber";
+import { joinDetails } from "../../../utils/joinText";
 import { IconButton } from "../../common/IconButton";
 import { EpisodeRow } from "../EpisodeRow";
-import { describeDownload, describeProgress, joinDetails } from "../episodeText";
+import { describeDownload, describeProgress } from "../episodeText";
 import { PlayButton } from "../PlayButton";
 
 const getRowStatus = (item, download) => {

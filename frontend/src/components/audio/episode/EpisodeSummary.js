@@ -5,11 +5,12 @@ import { useFeed } from "../../../hooks/useLibrary";
 import { getEpisodeTitle } from "../../../services/playback/getEpisodeTitle";
 import { formatLongDate } from "../../../utils/formatDate";
 import { formatDuration } from "../../../utils/formatDuration";
+import { joinDetails } from "../../../utils/joinText";
+import { getShowHref } from "../../../utils/routeHrefs";
 import { AppText } from "../../common/AppText";
 import { Icon } from "../../common/Icon";
 import { Touchable } from "../../common/Touchable";
 import { EpisodeArtwork } from "../EpisodeArtwork";
-import { joinDetails } from "../episodeText";
 
 const ARTWORK_WIDTH_RATIO = 0.42;
 const MAX_ARTWORK_SIZE = 240;
@@ -30,7 +31,7 @@ export const EpisodeSummary = ({ item }) => {
                 role="link"
                 label={feed?.title}
                 disabled={!feed?.isSubscribed}
-                onPress={() => router.navigate({ pathname: "/show/[id]", params: { id: item.feedId } })}
+                onPress={() => router.navigate(getShowHref(item.feedId))}
                 className="-my-1.5 min-h-touch max-w-full flex-row items-center gap-0.5"
             >
                 <AppText weight="medium" color="accentText" numberOfLines={2} className="shrink text-center">

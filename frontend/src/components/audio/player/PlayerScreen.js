@@ -6,6 +6,7 @@ import { useGoBack } from "../../../hooks/useGoBack";
 import { useFeed } from "../../../hooks/useLibrary";
 import { useOpenItem } from "../../../hooks/useOpenItem";
 import { useCurrentEpisode } from "../../../hooks/usePlayback";
+import { getShowHref } from "../../../utils/routeHrefs";
 import { DetailHeader } from "../../common/DetailHeader";
 import { EmptyState } from "../../common/EmptyState";
 import { IconButton } from "../../common/IconButton";
@@ -54,7 +55,7 @@ const ActivePlayer = ({ item }) => {
     };
     const openShow = () => {
         closePlayer();
-        router.navigate({ pathname: "/show/[id]", params: { id: item.feedId } });
+        router.navigate(getShowHref(item.feedId));
     };
     const stopPlayback = () => {
         closePlayer();

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { RADII, SPACING } from "../../../constants/theme";
 import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useUnreadCount } from "../../../hooks/useLibrary";
+import { getShowHref } from "../../../utils/routeHrefs";
 import { AppText } from "../../common/AppText";
 import { Artwork } from "../../common/Artwork";
 import { CountBadge } from "../../common/CountBadge";
@@ -28,7 +29,7 @@ const ShowTile = memo(function ShowTile({ feed, size }) {
     return (
         <Touchable
             label={unplayedCount > 0 ? `${feed.title}, ${unplayedCount} unplayed` : feed.title}
-            onPress={() => router.navigate({ pathname: "/show/[id]", params: { id: feed.id } })}
+            onPress={() => router.navigate(getShowHref(feed.id))}
             className="gap-1.5"
             style={{ width: size }}
         >

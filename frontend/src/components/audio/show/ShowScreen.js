@@ -8,6 +8,7 @@ import { useListRefresh } from "../../../hooks/useListRefresh";
 import { useOpenItem } from "../../../hooks/useOpenItem";
 import { useShowEpisodeKeys } from "../../../hooks/useShowEpisodeKeys";
 import { getScopeHref } from "../../../utils/listScope";
+import { getEditFeedHref } from "../../../utils/routeHrefs";
 import { ActionMenuSheet } from "../../common/ActionMenuSheet";
 import { AppRefreshControl } from "../../common/AppRefreshControl";
 import { EmptyState } from "../../common/EmptyState";
@@ -37,7 +38,7 @@ const ShowPage = ({ feed }) => {
     const openSettings = () => setVisibleSheet("settings");
     const openList = () => router.navigate(getScopeHref("/items", scope));
     const openSearch = () => router.navigate(getScopeHref("/search", scope));
-    const editFeed = () => router.navigate({ pathname: "/edit-feed/[id]", params: { id: feed.id } });
+    const editFeed = () => router.navigate(getEditFeedHref(feed.id));
 
     const headerActions = (
         <>
