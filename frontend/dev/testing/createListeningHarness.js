@@ -4,7 +4,7 @@ import { flushPromises } from "../fakes/audio/fakeAudio";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { buildRssFeed } from "../fixtures/buildFeeds.js";
 
-export const FEED_URL = "https://show.example/feed.xml";
+const FEED_URL = "https://show.example/feed.xml";
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const getAudioUrl = (index) => `https://media.example/${index}.mp3`;

@@ -1,7 +1,7 @@
 import { buildRssFeed } from "../../dev/fixtures/buildFeeds.js";
 import { getTestEpisode } from "../../dev/fixtures/testEpisodes.js";
 
-export const SHOW_URL = "https://workshop.example/feed.xml";
+const SHOW_URL = "https://workshop.example/feed.xml";
 export const SHOW_TITLE = "The Workshop";
 
 const DAY_MS = 86_400_000;

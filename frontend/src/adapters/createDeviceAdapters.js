@@ -33,7 +33,7 @@ export const createDeviceAdapters = () => {
     const cacheStorage = createFileStorage(Paths.cache);
     applyBackupExclusions(fileStorage).catch((error) => console.warn("Backup exclusion failed:", error));
 
-    const adapters = {
+    return {
         keyValueStorage,
         fileStorage,
         cacheStorage,
@@ -57,6 +57,6 @@ export const createDeviceAdapters = () => {
         loadFontData,
         Image,
         WebView,
+        ...createAudioAdapters(),
     };
-    return { ...adapters, ...createAudioAdapters(adapters) };
 };

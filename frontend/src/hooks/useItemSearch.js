@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
-import { createQueryMatcher, normalizeText } from "../services/search/matchText";
+import { createQueryMatcher, normalizeForMatching } from "../services/search/matchText";
 import { useServices } from "./AppContext";
 import { useItemList } from "./useItemList";
 import { useFeeds } from "./useLibrary";
@@ -50,7 +50,7 @@ export const useItemSearch = (scope, query) => {
     const feeds = useMemo(() => {
         if (!feedQuery) return [];
         const isMatch = createQueryMatcher(feedQuery);
-        return subscribedFeeds.filter((feed) => isMatch(normalizeText(feed.title)));
+        return subscribedFeeds.filter((feed) => isMatch(normalizeForMatching(feed.title)));
     }, [subscribedFeeds, feedQuery]);
 
     return {

@@ -6,7 +6,7 @@ import { createAppError } from "../utils/createAppError";
 // the feeds and this much time continues at the next run.
 const BACKGROUND_EXTRA_TIME_MS = 20_000;
 
-const waitAtMost = (promise, timeoutMs) =>
+const waitWithTimeout = (promise, timeoutMs) =>
     new Promise((resolve) => {
         const timer = setTimeout(resolve, timeoutMs);
         promise.then(resolve).finally(() => clearTimeout(timer));
@@ -67,7 +67,7 @@ export const createLifecycle = ({ adapters: { appState }, library, libraryLoader
         if (store.getState().phase === "failed") throw store.getState().startupError;
         if (wasStarted) await resumeWork();
         await refreshPromise;
-        await waitAtMost(scheduledWorkPromise, BACKGROUND_EXTRA_TIME_MS);
+        await waitWithTimeout(scheduledWorkPromise, BACKGROUND_EXTRA_TIME_MS);
         await library.flush();
     };
 

@@ -2,9 +2,9 @@ import { DEFAULT_SETTINGS } from "../constants/settings";
 import { createDerivedStore, createRevisionStore, filterChanges } from "./createDerivedStore";
 import { createFeedStore } from "./createFeedStore";
 import { createListeningStores } from "./createListeningStores";
+import { createReadingListStore } from "./createReadingListStore";
 import { createSyncStore } from "./createSyncStore";
-import { createReadingListStore } from "./readingListStore";
-import { createToastStore } from "./toastStore";
+import { createToastStore } from "./createToastStore";
 
 const createFieldChangeTest =
     (fieldNames) =>

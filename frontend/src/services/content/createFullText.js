@@ -1,7 +1,7 @@
 import { createAppError } from "../../utils/createAppError";
 import { forgetArticleFiles } from "../library/forgetArticleFiles";
 import { isEpisode } from "../library/records";
-import { normalizeText } from "../search/matchText";
+import { normalizeForMatching } from "../search/matchText";
 import { serializeArticle } from "../storage/createArticleFiles";
 import { escapeHtml } from "./escapeHtml";
 import { extractArticle, MAX_PAGE_BYTES } from "./extractArticle";
@@ -32,7 +32,7 @@ export const createFullText = ({ library, httpClient, filters, textIndex, connec
         if (isLongerThanFeedText) {
             const article = serializeArticle(itemKey, content);
             await articleFiles.writeArticle(article);
-            const fullText = normalizeText(text);
+            const fullText = normalizeForMatching(text);
             const feedText = item.filterIds ? await textIndex.readArticleText(item.excerptFile) : "";
             const filterIds = filters.createItemMatcher()(item.title, `${feedText ?? ""}\n${fullText}`);
             textIndex.addText(item.feedId, article.fileName, fullText);

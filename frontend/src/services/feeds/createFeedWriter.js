@@ -1,19 +1,18 @@
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import { truncateText } from "../../utils/truncateText";
 import { cleanImageUrl, cleanLinkUrl } from "../content/cleanUrl";
-import { MAX_FEED_TITLE_LENGTH } from "../library/fieldRules";
+import { MAX_AUTHOR_LENGTH, MAX_FEED_TITLE_LENGTH } from "../library/fieldRules";
 import { getKeepLimit } from "../library/records";
 import { getHostname } from "./feedUrl";
 import { getBackoffUntil } from "./schedule";
 
-const MAX_AUTHOR_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 1000;
 
 const NO_FAILURE = { lastError: null, lastErrorCode: null, failureCount: 0, backoffUntil: null, retryAfter: null };
 
 const getChannelFields = (feed, { kind, title, description, author, siteUrl, iconUrl, items }) => ({
     kind: feed.isKindOverridden || items.length === 0 ? feed.kind : kind,
-    // The host name stands in for the title of a feed that was imported without one.
+    // The host name substitutes for the title of a feed that was imported without one.
     title: title && feed.title === getHostname(feed.url) ? truncateText(title, MAX_FEED_TITLE_LENGTH) : feed.title,
     description: truncateText(description, MAX_DESCRIPTION_LENGTH),
     author: truncateText(author, MAX_AUTHOR_LENGTH),

@@ -4,7 +4,7 @@ import { truncateText } from "../../utils/truncateText";
 import { cleanImageUrl } from "../content/cleanUrl";
 import { summarizeHtml } from "../content/summarizeHtml";
 import { createItemRecord } from "../library/records";
-import { normalizeText } from "../search/matchText";
+import { normalizeForMatching } from "../search/matchText";
 import { serializeArticle } from "../storage/createArticleFiles";
 import { listStorableItems } from "./listStorableItems";
 
@@ -52,11 +52,15 @@ export const createItemMerger = (dependencies) => {
         await articleFiles.writeArticle(article);
 
         const { text, imageUrl } = summarizeHtml(listedItem.excerptHtml, baseUrl);
-        const feedText = normalizeText(text);
+        const feedText = normalizeForMatching(text);
         const fullText = storedItem?.fullFile ? await textIndex.readArticleText(storedItem.fullFile) : undefined;
         const isFeedTextLonger = fullText !== undefined && feedText.length >= fullText.length;
         const changes = {
-            ...{ id, title, link, author, enclosureUrl },
+            id,
+            title,
+            link,
+            author,
+            enclosureUrl,
             summary: truncateText(text, MAX_SUMMARY_LENGTH),
             imageUrl:
                 cleanImageUrl(listedItem.imageUrl, baseUrl) ?? imageUrl ?? (fullText ? storedItem.imageUrl : null),
@@ -111,7 +115,7 @@ export const createItemMerger = (dependencies) => {
             if ((index + 1) % EDITS_PER_FLUSH === 0) await library.flush();
             if ((index + 1) % EDITS_PER_STEP === 0) await yieldIfDue();
         }
-        // A document without items is usually a passing fault of the site, and must not erase the dropped ids.
+        // A document without items is usually a transient fault of the site, and must not erase the dropped ids.
         if (listedItems.length > 0) droppedIds.setEntries(feed.id, dropped);
         keepLimit.applyKeepLimit(feed.id);
         if (edits.some((edit) => edit.feedText !== undefined)) await textIndex.loadFeedTexts(feed.id);

@@ -1,11 +1,11 @@
 import { getFingerprint } from "../../utils/getFingerprint";
 import { truncateText } from "../../utils/truncateText";
 import { cleanLinkUrl, MAX_URL_LENGTH } from "../content/cleanUrl";
+import { MAX_AUTHOR_LENGTH } from "../library/fieldRules";
 
 // With these limits, one item always fits in a storage value.
 const MAX_ID_LENGTH = 500;
 const MAX_TITLE_LENGTH = 500;
-const MAX_AUTHOR_LENGTH = 200;
 
 const shortenId = (id) => (id.length > MAX_ID_LENGTH ? truncateText(id, MAX_ID_LENGTH) + getFingerprint(id) : id);
 

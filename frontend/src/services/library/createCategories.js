@@ -1,5 +1,5 @@
 import { createAppError } from "../../utils/createAppError";
-import { normalizeText } from "../search/matchText";
+import { normalizeForMatching } from "../search/matchText";
 import { parseField } from "./fieldRules";
 import { compareBySortIndex } from "./records";
 
@@ -12,8 +12,8 @@ export const createCategories = ({ adapters: { random }, library }) => {
     const listCategories = () => categories.getAll().sort(compareCategories);
 
     const findCategoryByName = (name) => {
-        const normalizedName = normalizeText(name);
-        return categories.getAll().find((category) => normalizeText(category.name) === normalizedName);
+        const normalizedName = normalizeForMatching(name);
+        return categories.getAll().find((category) => normalizeForMatching(category.name) === normalizedName);
     };
 
     /** Returns the id of the category named `nameText`, adding it in memory when there is none. */

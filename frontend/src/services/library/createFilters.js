@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 import { createAppError } from "../../utils/createAppError";
 import { createYielder } from "../../utils/createYielder";
-import { createWholeWordMatcher, normalizeText } from "../search/matchText";
+import { createWholeWordMatcher, normalizeForMatching } from "../search/matchText";
 import { parseField } from "./fieldRules";
 import { isFiltered } from "./records";
 
@@ -25,7 +25,7 @@ export const createFilters = ({ adapters: { random }, library, settings, textInd
         const matchers = filters.getAll().map((filter) => ({ ...filter, test: createWholeWordMatcher(filter.term) }));
         if (matchers.length === 0) return () => null;
         return (title, bodyText) => {
-            const titleText = normalizeText(title);
+            const titleText = normalizeForMatching(title);
             const matches = matchers.filter(
                 ({ matchTitle, matchBody, test }) => (matchTitle && test(titleText)) || (matchBody && test(bodyText)),
             );
@@ -69,7 +69,7 @@ export const createFilters = ({ adapters: { random }, library, settings, textInd
     const addFilter = async ({ term: termText, matchTitle = true, matchBody = true }) => {
         const term = parseField("filterTerm", termText);
         const isEqual = (filter) =>
-            normalizeText(filter.term) === normalizeText(term) &&
+            normalizeForMatching(filter.term) === normalizeForMatching(term) &&
             filter.matchTitle === matchTitle &&
             filter.matchBody === matchBody;
         if (filters.getAll().some(isEqual)) {

@@ -1,6 +1,9 @@
 import { createAppError } from "../../utils/createAppError";
 
 export const MAX_FEED_TITLE_LENGTH = 200;
+export const MAX_AUTHOR_LENGTH = 200;
+export const MAX_CATEGORY_NAME_LENGTH = 40;
+const MAX_FILTER_TERM_LENGTH = 60;
 
 const createTextRule = (maxLength, emptyMessage) => (text) => {
     const length = [...text.trim()].length;
@@ -10,9 +13,9 @@ const createTextRule = (maxLength, emptyMessage) => (text) => {
 
 /** Each rule returns true or the message to show, as the `validate` option of react-hook-form expects. */
 export const FIELD_RULES = {
-    categoryName: createTextRule(40, "Enter a name."),
+    categoryName: createTextRule(MAX_CATEGORY_NAME_LENGTH, "Enter a name."),
     feedTitle: createTextRule(MAX_FEED_TITLE_LENGTH, "Enter a title."),
-    filterTerm: createTextRule(60, "Enter a word or phrase."),
+    filterTerm: createTextRule(MAX_FILTER_TERM_LENGTH, "Enter a word or phrase."),
 };
 
 /** Returns `text` trimmed. Throws "invalid-field" when it breaks the rule for `fieldName`. */

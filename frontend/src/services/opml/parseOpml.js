@@ -1,6 +1,7 @@
 import { assertFileSize } from "../../utils/assertFileSize";
 import { createAppError } from "../../utils/createAppError";
 import { resolveFeedUrl, resolveUrl } from "../feeds/parsing/resolveUrl";
+import { MAX_CATEGORY_NAME_LENGTH } from "../library/fieldRules";
 import { decodeDocument } from "../xml/decodeDocument";
 import { getAttribute, getLocalName } from "../xml/elements";
 import { normalizeText } from "../xml/normalizeText";
@@ -10,7 +11,6 @@ import { decodeExactText, EXACT_TEXT_ATTRIBUTE } from "./exactText";
 import { repairOutlines } from "./repairOutlines";
 
 export const MAX_OPML_BYTES = 5 * 1024 * 1024;
-const MAX_CATEGORY_LENGTH = 40;
 const FEED_URL_ATTRIBUTES = ["xmlurl", "feedurl", "rssurl"];
 /** With one of these types, `url` is a feed. With "link" or "include" it is a page or another OPML file. */
 const FEED_TYPE_PATTERN = /^(?:rss|atom|feed|podcast)/i;
@@ -33,10 +33,10 @@ const readCategoryAttribute = (outline) =>
     normalizeText(getAttribute(outline, "category").split(",")[0].split("/").findLast(Boolean) ?? "");
 
 const shortenCategory = (name) => {
-    if (name.length <= MAX_CATEGORY_LENGTH) return name;
+    if (name.length <= MAX_CATEGORY_NAME_LENGTH) return name;
     // The cut must not split a surrogate pair.
     return name
-        .slice(0, MAX_CATEGORY_LENGTH)
+        .slice(0, MAX_CATEGORY_NAME_LENGTH)
         .replace(/[\ud800-\udbff]$/, "")
         .trimEnd();
 };

@@ -1,5 +1,5 @@
 import { createYielder } from "../../utils/createYielder";
-import { createQueryMatcher, normalizeText } from "./matchText";
+import { createQueryMatcher, normalizeForMatching } from "./matchText";
 
 const REPORT_INTERVAL_MS = 50;
 const HEADINGS_PER_STEP = 500;
@@ -15,7 +15,7 @@ export const createSearch = ({ adapters: { clock }, library, textIndex }) => {
         const yieldIfDue = createYielder();
         const matchingIndexes = [];
         const remainingIndexesByFeedId = new Map();
-        const feedTitles = new Map(library.feeds.getAll().map((feed) => [feed.id, normalizeText(feed.title)]));
+        const feedTitles = new Map(library.feeds.getAll().map((feed) => [feed.id, normalizeForMatching(feed.title)]));
         let reportedAt = -Infinity;
 
         const reportResults = (progress) => {
@@ -34,7 +34,7 @@ export const createSearch = ({ adapters: { clock }, library, textIndex }) => {
         const headings = [];
         for (let index = 0; index < items.length; index++) {
             const { title, feedId } = items[index];
-            headings.push(`${normalizeText(title)}\n${feedTitles.get(feedId)}`);
+            headings.push(`${normalizeForMatching(title)}\n${feedTitles.get(feedId)}`);
             if (isMatch(headings[index])) matchingIndexes.push(index);
             else if (remainingIndexesByFeedId.has(feedId)) remainingIndexesByFeedId.get(feedId).push(index);
             else remainingIndexesByFeedId.set(feedId, [index]);

@@ -1,7 +1,7 @@
 import { createYielder } from "../../utils/createYielder";
 import { summarizeHtml } from "../content/summarizeHtml";
 import { getItemFileNames } from "../storage/createArticleFiles";
-import { normalizeText } from "./matchText";
+import { normalizeForMatching } from "./matchText";
 
 const TEXT_DIRECTORY = "text";
 const FILE_EXTENSION = ".json";
@@ -27,7 +27,7 @@ export const createTextIndex = ({ adapters: { fileStorage }, library }) => {
     /** Resolves to the normalized text of the article file `fileName`, or to undefined when it cannot be read. */
     const readArticleText = async (fileName) => {
         const article = await library.articleFiles.readArticle(fileName).catch(() => null);
-        return article ? normalizeText(summarizeHtml(article.html, article.baseUrl).text) : undefined;
+        return article ? normalizeForMatching(summarizeHtml(article.html, article.baseUrl).text) : undefined;
     };
 
     /** Holds the normalized `text` of a new article file until the next `loadFeedTexts` of its feed stores it. */
@@ -62,7 +62,7 @@ export const createTextIndex = ({ adapters: { fileStorage }, library }) => {
         }
         pendingTextsByFeedId.delete(feedId);
         return ({ excerptFile, fullFile, summary }) => {
-            const feedText = texts[excerptFile] ?? normalizeText(summary);
+            const feedText = texts[excerptFile] ?? normalizeForMatching(summary);
             return texts[fullFile] === undefined ? feedText : `${feedText}\n${texts[fullFile]}`;
         };
     };

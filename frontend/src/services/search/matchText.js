@@ -4,7 +4,7 @@ const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\ufeff]/g;
 
 /** Returns the form in which text is compared: compatibility-normalized, lower case, with straight apostrophes. */
-export const normalizeText = (text) =>
+export const normalizeForMatching = (text) =>
     NON_ASCII_PATTERN.test(text)
         ? text.normalize("NFKC").toLowerCase().replace(INVISIBLE_CHARACTER_PATTERN, "").replaceAll("\u2019", "'")
         : text.toLowerCase();
@@ -15,7 +15,7 @@ const isSpacedWordCharacter = (character = "") =>
 
 /** Returns a predicate that tests whether normalized text contains `term`, taken literally, as whole words. */
 export const createWholeWordMatcher = (term) => {
-    const normalizedTerm = normalizeText(term).replace(/\s+/g, " ");
+    const normalizedTerm = normalizeForMatching(term).replace(/\s+/g, " ");
     const needsStartBoundary = isSpacedWordCharacter(normalizedTerm.at(0));
     const needsEndBoundary = isSpacedWordCharacter(normalizedTerm.at(-1));
     if (normalizedTerm === "") return () => false;
@@ -31,6 +31,6 @@ export const createWholeWordMatcher = (term) => {
 
 /** Returns a predicate that tests whether one or two normalized texts hold every word of `query`, taken literally. */
 export const createQueryMatcher = (query) => {
-    const words = normalizeText(query).split(/\s+/).filter(Boolean);
+    const words = normalizeForMatching(query).split(/\s+/).filter(Boolean);
     return (text, otherText = "") => words.every((word) => text.includes(word) || otherText.includes(word));
 };

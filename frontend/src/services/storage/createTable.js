@@ -1,3 +1,5 @@
+import { createEmitter } from "../../utils/createEmitter";
+
 const MAX_CHUNK_RECORD_COUNT = 100;
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk of this length stays under 1 MB.
 const MAX_CHUNK_LENGTH = 300_000;
@@ -13,7 +15,7 @@ export const createTable = ({ name, keyField, getPartitionId = () => "all" }) =>
     const recordsByKey = new Map();
     const chunksByPartitionId = new Map();
     const dirtyChunks = new Set();
-    const listeners = new Set();
+    const { subscribe, emit: emitChange } = createEmitter();
 
     const getChunks = (partitionId) => chunksByPartitionId.get(partitionId) ?? [];
 
@@ -39,8 +41,6 @@ export const createTable = ({ name, keyField, getPartitionId = () => "all" }) =>
         chunk.records.splice(chunk.records.indexOf(previous), 1, ...replacements);
         dirtyChunks.add(chunk);
     };
-
-    const emitChange = (change) => listeners.forEach((listener) => listener(change));
 
     /** Inserts or replaces `record`. The partition of an existing key must not change. */
     const put = (record, origin = "app") => {
@@ -109,10 +109,7 @@ export const createTable = ({ name, keyField, getPartitionId = () => "all" }) =>
         put,
         update,
         remove,
-        subscribe: (listener) => {
-            listeners.add(listener);
-            return () => listeners.delete(listener);
-        },
+        subscribe,
         reset,
         loadChunk,
         takeWrites,

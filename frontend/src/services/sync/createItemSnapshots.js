@@ -1,7 +1,7 @@
 import { summarizeHtml } from "../content/summarizeHtml";
 import { createStoredItemFinder } from "../feeds/matchStoredItems";
 import { createFeedRecord, createItemRecord } from "../library/records";
-import { normalizeText } from "../search/matchText";
+import { normalizeForMatching } from "../search/matchText";
 import { serializeArticle } from "../storage/createArticleFiles";
 import { createRecordKey, ITEM_TYPES, parseRecordKey, pickFields } from "./recordTypes";
 
@@ -50,7 +50,7 @@ export const createItemSnapshots = ({ adapters: { random }, library, filters, le
             excerptFile: await writeContent(key, excerpt),
             fullFile: await writeContent(key, fullText),
             fullTextState: fullText ? "done" : "none",
-            filterIds: filters.createItemMatcher()(item.title, normalizeText(bodyText)),
+            filterIds: filters.createItemMatcher()(item.title, normalizeForMatching(bodyText)),
         };
         items.put(createItemRecord({ ...fields, key, feedId, id: itemId }), "sync");
         return key;

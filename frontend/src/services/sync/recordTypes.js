@@ -1,6 +1,6 @@
 import { normalizeFeedUrl } from "../feeds/feedUrl";
 import { isEpisode } from "../library/records";
-import { normalizeText } from "../search/matchText";
+import { normalizeForMatching } from "../search/matchText";
 
 const ARTICLE_READ_STATE_LIFETIME_MS = 365 * 24 * 60 * 60 * 1000;
 
@@ -40,12 +40,12 @@ export const COLLECTION_TYPES = {
     category: {
         fieldNames: ["name", "sortIndex"],
         isValid: (value) => typeof value.name === "string",
-        getIdentity: (value) => normalizeText(value.name),
+        getIdentity: (value) => normalizeForMatching(value.name),
     },
     filter: {
         fieldNames: ["term", "matchTitle", "matchBody"],
         isValid: (value) => typeof value.term === "string",
-        getIdentity: (value) => `${value.matchTitle}/${value.matchBody}/${normalizeText(value.term)}`,
+        getIdentity: (value) => `${value.matchTitle}/${value.matchBody}/${normalizeForMatching(value.term)}`,
     },
     // A deleted feed is not a null value: it keeps its fields, with `isSubscribed` false.
     feed: {

@@ -1,7 +1,7 @@
 import { render } from "@testing-library/react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { AppContext } from "../../../hooks/AppContext";
-import { createToastStore } from "../../../stores/toastStore";
+import { createToastStore } from "../../../stores/createToastStore";
 
 const SAFE_AREA_METRICS = {
     frame: { x: 0, y: 0, width: 390, height: 844 },
