@@ -181,13 +181,14 @@ export const createPlayback = (services) => {
     items.subscribe(({ key, previous, next, origin }) => {
         if (!isCurrent(key)) return;
         if (!next) return stop();
-        // An episode that is only cued, as after a restart, continues where another device left it.
-        const isCued = store.getState().status === "paused" && !transport.getSource();
-        if (origin === "sync" && isCued && next.playPositionSec !== previous.playPositionSec) {
-            positions.setBaseline(next.playPositionSec);
-            store.setState({ positionSec: next.playPositionSec });
-            positions.saveState();
-        }
+        if (origin !== "sync" || next.playPositionSec === previous.playPositionSec) return;
+        if (isActiveStatus(store.getState().status)) return;
+        // An episode that is not playing continues where another device left it.
+        hasReachedEnd = false;
+        hasStarted = false;
+        positions.setBaseline(next.playPositionSec);
+        transport.seekTo(next.playPositionSec);
+        positions.saveState();
     });
 
     downloads.table.subscribe(({ key, next, origin }) => {

@@ -16,6 +16,35 @@ test("a pulled position does not move the playing episode", async () => {
     expect(phone.adapters.player.getState()).toMatchObject({ isPlaying: true, positionSec: 10 });
 });
 
+describe("an episode that is paused here and continued on another device", () => {
+    const createContinuedEpisode = async () => {
+        const harness = await createPairedDevices();
+        const { phone, tablet, syncDevices } = harness;
+        await startPlaying(phone);
+        await phone.adapters.player.advanceTime(10);
+        await phone.playback.pause();
+        await syncDevices(phone, tablet);
+        await tablet.editItem("Pilot", { playPositionSec: 300 });
+        await syncDevices(tablet, phone);
+        return harness;
+    };
+
+    test("resumes at the other device's position", async () => {
+        const { phone } = await createContinuedEpisode();
+        await phone.playback.resume();
+        await phone.adapters.player.advanceTime(1);
+        expect(phone.adapters.player.getState().positionSec).toBe(301);
+    });
+
+    test("does not push its earlier position after a restart", async () => {
+        const { phone, tablet, syncDevices } = await createContinuedEpisode();
+        await phone.restart();
+        await phone.playback.stop();
+        await syncDevices(phone, tablet);
+        expect(tablet.getItem("Pilot").playPositionSec).toBe(300);
+    });
+});
+
 test("a position is pushed once a minute while playing, and on pause", async () => {
     const { phone, tablet } = await createPairedDevices();
     const countPushes = () =>
