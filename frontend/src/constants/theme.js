@@ -48,7 +48,7 @@ export const PALETTES = {
 };
 
 /** Colors that are the same in both schemes. */
-export const FIXED_COLORS = {
+const FIXED_COLORS = {
     white: "#FFFFFF",
     black: "#000000",
     transparent: "#00000000",

@@ -9,7 +9,6 @@ const VARIANTS = {
     tinted: { background: "bg-accent-soft", color: "accentText" },
     plain: { background: "bg-transparent", color: "accentText" },
     danger: { background: "bg-danger-fill", color: "white" },
-    dangerTinted: { background: "bg-danger-soft", color: "danger" },
 };
 
 export const Button = ({

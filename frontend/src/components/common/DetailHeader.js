@@ -5,12 +5,12 @@ import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 
 /** The header of a stack screen. `actions` are IconButtons. */
-export const DetailHeader = ({ title, subtitle, actions, backIcon = "chevron-back", backLabel = "Back", onBack }) => {
+export const DetailHeader = ({ title, subtitle, actions, backIcon = "chevron-back", backLabel = "Back" }) => {
     const goBack = useGoBack();
 
     return (
         <View className="min-h-14 flex-row items-center px-1.5 py-1">
-            <IconButton icon={backIcon} iconSize={26} label={backLabel} onPress={onBack ?? goBack} />
+            <IconButton icon={backIcon} iconSize={26} label={backLabel} onPress={goBack} />
             <View className="flex-1 px-1">
                 {Boolean(title) && (
                     <AppText

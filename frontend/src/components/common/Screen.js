@@ -23,7 +23,6 @@ export const Screen = ({
     hasMiniPlayer = false,
     avoidsKeyboard = false,
     toastOffset = 0,
-    refreshControl,
     children,
 }) => {
     const { colors } = useTheme();
@@ -57,7 +56,6 @@ export const Screen = ({
                             <ScrollView
                                 contentContainerClassName="grow gap-6 px-4 pb-8 pt-2"
                                 keyboardShouldPersistTaps="handled"
-                                refreshControl={refreshControl}
                             >
                                 {children}
                             </ScrollView>

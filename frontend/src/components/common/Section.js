@@ -3,8 +3,8 @@ import { AppText } from "./AppText";
 import { Card } from "./Card";
 
 /** A Card of rows with a `title` above it and an explanatory `footer` below it. */
-export const Section = ({ title, footer, className = "", children }) => (
-    <View className={`gap-2 ${className}`}>
+export const Section = ({ title, footer, children }) => (
+    <View className="gap-2">
         {Boolean(title) && (
             <AppText
                 role="heading"

@@ -5,7 +5,7 @@ import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 /** A single choice among a few `options` of the form `{ value, label, icon? }`. */
-export const SegmentedControl = ({ label, options, value, onChange, isDisabled, className = "" }) => {
+export const SegmentedControl = ({ label, options, value, onChange, className = "" }) => {
     const isLargeText = useIsLargeText();
 
     return (
@@ -23,7 +23,6 @@ export const SegmentedControl = ({ label, options, value, onChange, isDisabled, 
                         role="radio"
                         label={option.label}
                         aria-checked={isSelected}
-                        isDisabled={isDisabled}
                         onPress={() => onChange(option.value)}
                         className="min-h-touch shrink grow p-[3px]"
                     >

@@ -6,7 +6,7 @@ import { AppTextInput } from "./AppTextInput";
 import { Icon } from "./Icon";
 
 /** A labeled input. `error` replaces `hint` below it. Remaining props, including `ref`, go to the TextInput. */
-export const TextField = ({ label, error, hint, icon, trailing, onFocus, onBlur, className = "", ...inputProps }) => {
+export const TextField = ({ label, error, hint, icon, trailing, onFocus, onBlur, ...inputProps }) => {
     const [isFocused, setIsFocused] = useState(false);
     // The focus border is neutral because a red accent would look like an error.
     const validBorderClass = isFocused ? "border-text-secondary" : "border-border";
@@ -22,7 +22,7 @@ export const TextField = ({ label, error, hint, icon, trailing, onFocus, onBlur,
     };
 
     return (
-        <View className={`gap-2 ${className}`}>
+        <View className="gap-2">
             <AppText aria-hidden variant="secondary" weight="semibold" color="textMuted" className="px-1">
                 {label}
             </AppText>

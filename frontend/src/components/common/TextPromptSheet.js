@@ -38,11 +38,10 @@ const PromptForm = ({ initialValue = "", submitLabel = "Save", onSubmit, onClose
  * Asks for one text value. It closes when `onSubmit(text)` resolves, and shows a rejection beside the field.
  * Remaining props go to the FormTextField.
  */
-export const TextPromptSheet = ({ isVisible, title, subtitle, onClose, onHidden, ...formProps }) => (
+export const TextPromptSheet = ({ isVisible, title, onClose, onHidden, ...formProps }) => (
     <FormSheet
         isVisible={isVisible}
         title={title}
-        subtitle={subtitle}
         onClose={onClose}
         onHidden={onHidden}
         renderForm={(onDirtyChange) => <PromptForm onClose={onClose} onDirtyChange={onDirtyChange} {...formProps} />}

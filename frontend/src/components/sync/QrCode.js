@@ -6,6 +6,7 @@ import { useTheme } from "../../hooks/useTheme";
 
 // The light border that scanners need, in modules.
 const QUIET_ZONE_WIDTH = 4;
+const MAX_SIZE = 248;
 
 /** Returns the symbol's width in modules, and its horizontal runs of dark modules as `{ row, column, length }`. */
 const encodeRuns = (text) => {
@@ -21,13 +22,13 @@ const encodeRuns = (text) => {
     return { width, runs };
 };
 
-/** Draws `text` as a QR code of at most `maxSize` points, black on white in both color schemes. */
-export const QrCode = ({ text, label, maxSize = 248 }) => {
+/** Draws `text` as a QR code of at most MAX_SIZE points, black on white in both color schemes. */
+export const QrCode = ({ text, label }) => {
     const { colors } = useTheme();
     const { width, runs } = useMemo(() => encodeRuns(text), [text]);
     const paddedWidth = width + 2 * QUIET_ZONE_WIDTH;
     // A whole number of points leaves no seam between rows.
-    const moduleSize = Math.floor(maxSize / paddedWidth);
+    const moduleSize = Math.floor(MAX_SIZE / paddedWidth);
 
     return (
         <View
