@@ -21,7 +21,7 @@ html {
 }
 /* The injected script anchors the scroll position, because WebKit has no scroll anchoring. */
 html, body { margin: 0; overflow-anchor: none; }
-html.notes { color-scheme: normal; background: none; color: var(--color-text-secondary); font-family: var(--sans); }
+html.notes { background: var(--color-background); color: var(--color-text-secondary); font-family: var(--sans); }
 .notes body { display: flow-root; overflow: hidden; line-height: 1.55; letter-spacing: -0.011em; }
 .reader body::before, .reader body::after {
     content: ""; position: fixed; z-index: 1; inset: auto 0 0; height: ${TOOLBAR_CLEARANCE}px; pointer-events: none;
