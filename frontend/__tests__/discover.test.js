@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { buildFeedResponse, findButton, pressControl, renderWithFeeds } from "../dev/testing/feedScreenHelpers";
+import { buildFeedResponse, renderWithFeeds } from "../dev/testing/feedScreenHelpers";
+import { findButton, pressControl } from "../dev/testing/interactions";
 
 const ENTRY_URL = "https://arstechnica.com/feed/";
 

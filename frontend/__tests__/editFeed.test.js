@@ -1,11 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import {
-    buildFeedResponse,
-    findButton,
-    getFeedUrl,
-    pressControl,
-    renderWithFeeds,
-} from "../dev/testing/feedScreenHelpers";
+import { buildFeedResponse, getFeedUrl, renderWithFeeds } from "../dev/testing/feedScreenHelpers";
+import { findButton, pressControl } from "../dev/testing/interactions";
 import { renderApp } from "../dev/testing/renderApp";
 
 const openEditor = async (feed = {}) => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { findButton, pressControl } from "../dev/testing/feedScreenHelpers";
-import { completeAction, renderListeningApp } from "../dev/testing/renderListeningApp";
+import { completeAction, findButton, pressControl } from "../dev/testing/interactions";
+import { renderListeningApp } from "../dev/testing/renderListeningApp";
 
 const renderEpisode = (options) => renderListeningApp({ getRoute: ({ keys }) => `/episode/${keys[0]}`, ...options });
 

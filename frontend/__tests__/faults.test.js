@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { findButton, pressControl, renderWithFeeds } from "../dev/testing/feedScreenHelpers";
+import { renderWithFeeds } from "../dev/testing/feedScreenHelpers";
+import { findButton, pressControl } from "../dev/testing/interactions";
 import { renderApp } from "../dev/testing/renderApp";
 
 const WRITE_ERROR_MESSAGE = /^Couldn't save your changes/;

@@ -1,15 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform, RefreshControl } from "react-native";
 import { createFakeAdapters } from "../dev/fakes/createFakeAdapters";
-import {
-    buildFeedResponse,
-    findButton,
-    getFeedUrl,
-    pressControl,
-    renderWithFeeds,
-} from "../dev/testing/feedScreenHelpers";
+import { buildFeedResponse, getFeedUrl, renderWithFeeds } from "../dev/testing/feedScreenHelpers";
 import { createSyncServer } from "../dev/syncServer/createSyncServer";
 import { createServerResponder } from "../dev/testing/createSyncHarness";
+import { findButton, pressControl } from "../dev/testing/interactions";
 import { renderApp } from "../dev/testing/renderApp";
 
 const GAZETTE = { title: "Gazette", category: "News", itemCount: 3 };

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions, Image } from "react-native";
-import { findButton, pressControl } from "../dev/testing/feedScreenHelpers";
+import { advanceTimers, findButton, pressControl } from "../dev/testing/interactions";
 import {
-    advanceTimers,
     buildGazetteResponse,
     findItemKey,
     findRow,

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { findButton, pressControl } from "../dev/testing/feedScreenHelpers";
-import { completeAction, renderListeningApp } from "../dev/testing/renderListeningApp";
+import { completeAction, findButton, pressControl } from "../dev/testing/interactions";
+import { renderListeningApp } from "../dev/testing/renderListeningApp";
 
 const playFirstEpisode = async ({ adapters, services, keys }) => {
     await services.playback.play(keys[0], { positionSec: 58 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
-import { findButton, getFeedUrl, pressControl, renderWithFeeds } from "../dev/testing/feedScreenHelpers";
-import { completeAction, renderListeningApp, SHOW_TITLE } from "../dev/testing/renderListeningApp";
+import { getFeedUrl, renderWithFeeds } from "../dev/testing/feedScreenHelpers";
+import { completeAction, findButton, pressControl } from "../dev/testing/interactions";
+import { renderListeningApp, SHOW_TITLE } from "../dev/testing/renderListeningApp";
 
 const queueAll = async ({ services, keys }) => {
     for (const key of keys) await services.queue.addLast(key);

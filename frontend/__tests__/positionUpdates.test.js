@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { completeAction, renderListeningApp } from "../dev/testing/renderListeningApp";
+import { completeAction } from "../dev/testing/interactions";
+import { renderListeningApp } from "../dev/testing/renderListeningApp";
 import * as appTextModule from "../src/components/common/AppText";
 
 // Every row, header and button of the mounted screens contains an AppText, so its calls reveal each render.

@@ -2,13 +2,13 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { getArticleUrl, loadJournal } from "../dev/fixtures/journalFeed";
+import { advanceTimers } from "../dev/testing/interactions";
 import { renderApp } from "../dev/testing/renderApp";
 
 const getWebView = () => screen.getByTestId("web-view");
 const getInjectedText = () => getWebView().props.injectedScripts.join("\n");
 const postMessage = (message) => fireEvent(getWebView(), "message", JSON.stringify(message));
 const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
-const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(500));
 
 const pushReader = async (item) => {
     let itemKey;
@@ -17,7 +17,7 @@ const pushReader = async (item) => {
             [itemKey] = await loadJournal(services, [item]);
         },
     });
-    await finishAnimations();
+    await advanceTimers();
     await act(() => router.push(`/reader?key=${itemKey}`));
     await screen.findByTestId("web-view");
     return Object.assign(app, { getItem: () => app.services.library.items.get(itemKey) });
@@ -33,9 +33,9 @@ const openReader = async (item = {}) => {
 
 const selectMenuAction = async (name) => {
     await pressButton("More actions");
-    await finishAnimations();
+    await advanceTimers();
     await pressButton(name);
-    await finishAnimations();
+    await advanceTimers();
 };
 
 test("the article is sent to the web view and named in the header", async () => {
@@ -82,7 +82,7 @@ test("the font size changes without reloading the document", async () => {
 test("going back marks the article read", async () => {
     const { getItem } = await openReader();
     await pressButton("Back");
-    await finishAnimations();
+    await advanceTimers();
     expect(getItem().read).toBe(true);
 });
 
@@ -90,7 +90,7 @@ test("Mark as unread keeps the article unread after going back", async () => {
     const { getItem } = await openReader();
     await selectMenuAction("Mark as unread");
     await pressButton("Back");
-    await finishAnimations();
+    await advanceTimers();
     expect(getItem().read).toBe(false);
 });
 
@@ -121,7 +121,7 @@ describe("an episode's key", () => {
             html: "<p>12:34 Bridges</p><script></script>",
         };
         const app = await pushReader(episode);
-        await finishAnimations();
+        await advanceTimers();
         return app;
     };
 

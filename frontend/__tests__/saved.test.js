@@ -1,13 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { pressControl } from "../dev/testing/feedScreenHelpers";
-import {
-    advanceTimers,
-    findItemKey,
-    findRow,
-    getRowTitles,
-    performRowAction,
-    renderGazette,
-} from "../dev/testing/listScreenHelpers";
+import { advanceTimers, pressControl } from "../dev/testing/interactions";
+import { findItemKey, findRow, getRowTitles, performRowAction, renderGazette } from "../dev/testing/listScreenHelpers";
 
 const renderSaved = (titles) =>
     renderGazette({

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { pressControl } from "../dev/testing/feedScreenHelpers";
-import { advanceTimers, findItemKey, getRowTitles, renderGazette } from "../dev/testing/listScreenHelpers";
+import { advanceTimers, pressControl } from "../dev/testing/interactions";
+import { findItemKey, getRowTitles, renderGazette } from "../dev/testing/listScreenHelpers";
 
 const enterQuery = async (query) => {
     await fireEvent.changeText(await screen.findByLabelText("Search"), query);

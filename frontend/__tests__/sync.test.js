@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeAdapters } from "../dev/fakes/createFakeAdapters";
 import { createSyncServer } from "../dev/syncServer/createSyncServer";
 import { createServerResponder } from "../dev/testing/createSyncHarness";
+import { pressControl } from "../dev/testing/interactions";
 import { renderApp } from "../dev/testing/renderApp";
 import { TEST_SYNC_KEY } from "../dev/testSyncKey";
 
@@ -20,29 +21,23 @@ const enableSync = async ({ services }) => {
     await services.sync.waitUntilIdle();
 };
 
-const pressButton = async (name) => {
-    await fireEvent.press(await screen.findByRole("button", { name }));
-    // Lets a sheet or dialog finish its animation.
-    await act(() => jest.advanceTimersByTimeAsync(500));
-};
-
 test("creating a key turns sync on, and the key can be copied", async () => {
     const { adapters } = await renderSync();
-    await pressButton("Create a sync key");
+    await pressControl("Create a sync key");
     expect(await screen.findByText("Last synced just now")).toBeOnTheScreen();
-    await pressButton(/Add a device/);
-    await pressButton("Copy key");
+    await pressControl(/Add a device/);
+    await pressControl("Copy key");
     expect(await adapters.clipboard.getText()).toBe(await adapters.secretStorage.getSecret("sync-key"));
 });
 
 test("a build without a server address asks for one, and requires https", async () => {
     const { adapters } = await renderSync({ syncServerUrl: "" });
-    await pressButton("Create a sync key");
+    await pressControl("Create a sync key");
     await fireEvent.changeText(screen.getByLabelText("Server address"), "http://own.example");
-    await pressButton("Continue");
+    await pressControl("Continue");
     expect(screen.getByText("The server address must start with https://.")).toBeOnTheScreen();
     await fireEvent.changeText(screen.getByLabelText("Server address"), "own.example");
-    await pressButton("Continue");
+    await pressControl("Continue");
     expect(await screen.findByText("Sync is on")).toBeOnTheScreen();
     expect(adapters.fetch.requests[0].url).toBe("https://own.example/sync/push");
 });
@@ -50,11 +45,11 @@ test("a build without a server address asks for one, and requires https", async 
 test("a mistyped key and an unknown key each get their own message", async () => {
     await renderSync({ route: "/join-sync" });
     await fireEvent.changeText(await screen.findByLabelText("Sync key"), TEST_SYNC_KEY.replace("V", "W"));
-    await pressButton("Join");
+    await pressControl("Join");
     expect(screen.getByText(/That key has a typo/)).toBeOnTheScreen();
     await fireEvent.changeText(screen.getByLabelText("Sync key"), TEST_SYNC_KEY);
-    await pressButton("Join");
-    await pressButton("Join and merge");
+    await pressControl("Join");
+    await pressControl("Join and merge");
     expect(await screen.findByText(/This server doesn't know that key/)).toBeOnTheScreen();
 });
 
@@ -62,27 +57,27 @@ test("a join link names its server and sends nothing before the confirmation", a
     const { adapters } = await renderSync({
         route: `/join-sync?key=${TEST_SYNC_KEY}&server=https%3A%2F%2Fown.example`,
     });
-    await pressButton("Join");
+    await pressControl("Join");
     expect(screen.getByText(/merged with the one on own\.example/)).toBeOnTheScreen();
-    await pressButton("Cancel");
+    await pressControl("Cancel");
     expect(adapters.fetch.requests).toEqual([]);
 });
 
 test("a failure shows Sync paused with its cause until a retry succeeds", async () => {
     const { respond } = await renderSync({ prepare: enableSync });
     respond.mockReturnValueOnce({ status: 503 });
-    await pressButton("Sync now");
+    await pressControl("Sync now");
     expect(screen.getByText("Sync paused")).toBeOnTheScreen();
     expect(screen.getByText(/answered with an error \(503\)/)).toBeOnTheScreen();
-    await pressButton("Try again");
+    await pressControl("Try again");
     expect(await screen.findByText("Sync is on")).toBeOnTheScreen();
 });
 
 test("deleting the data asks first, then returns to the set-up", async () => {
     const { adapters } = await renderSync({ prepare: enableSync });
-    await pressButton("Delete data on the server");
+    await pressControl("Delete data on the server");
     expect(adapters.fetch.requests.map(({ method }) => method)).not.toContain("DELETE");
-    await pressButton("Delete");
+    await pressControl("Delete");
     expect(await screen.findByRole("button", { name: "Create a sync key" })).toBeOnTheScreen();
     expect(adapters.fetch.requests.at(-1).method).toBe("DELETE");
 });

@@ -1,6 +1,6 @@
 import { createEmitter } from "../../src/utils/createEmitter";
 
-const INITIAL_TIME_MS = Date.UTC(2027, 0, 10, 12);
+export const FAKE_START_TIME = Date.UTC(2027, 0, 10, 12);
 
 export const createFakeNetwork = () => {
     const { subscribe, emit } = createEmitter();
@@ -21,7 +21,7 @@ export const createFakeAppState = () => {
 };
 
 /** A clock that moves only when a test moves it. */
-export const createFakeClock = (initialTimeMs = INITIAL_TIME_MS) => {
+export const createFakeClock = (initialTimeMs = FAKE_START_TIME) => {
     let timeMs = initialTimeMs;
     return {
         getTime: () => timeMs,

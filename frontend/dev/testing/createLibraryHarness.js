@@ -1,11 +1,10 @@
 import { createServices } from "../../src/services/createServices";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { buildRssFeed } from "../fixtures/buildFeeds.js";
+import { HOUR_MS } from "../fixtures/durations.js";
 
 export const FEED_URL = "https://kiln.example/feed.xml";
 export const OTHER_FEED_URL = "https://loom.example/feed.xml";
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
 
 /** Long enough that no full text is fetched for it. */
 export const buildBody = (sentence) => `<p>${sentence}</p><p>${"Plain filler words. ".repeat(30)}</p>`;
@@ -18,7 +17,7 @@ export const buildTitles = (count, firstNumber = 1) =>
  * Starts the real services on fake adapters. The result holds the services and the helpers below; `restart` replaces
  * the services in place.
  */
-export const createLibraryHarness = async ({ adapters = createFakeAdapters(), starts = true } = {}) => {
+export const createLibraryHarness = async ({ adapters = createFakeAdapters(), shouldStart = true } = {}) => {
     const { clock, fetch } = adapters;
     const newestPublishedAt = clock.getTime() - HOUR_MS;
 
@@ -97,7 +96,7 @@ export const createLibraryHarness = async ({ adapters = createFakeAdapters(), st
         markRead: (title) => app.itemStates.setRead([app.getItem(title).key], true),
         saveItem: (title, saved = true) => app.itemStates.setSaved(app.getItem(title).key, saved),
     };
-    if (starts) await app.restart();
+    if (shouldStart) await app.restart();
     else app.launch();
     return app;
 };

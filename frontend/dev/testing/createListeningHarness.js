@@ -3,11 +3,9 @@ import { createFakeAudioAdapters } from "../fakes/audio/createFakeAudioAdapters"
 import { flushPromises } from "../fakes/audio/fakeAudio";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { buildRssFeed } from "../fixtures/buildFeeds.js";
+import { addEpisodeAudio, buildEpisodeItems, findItemKeys } from "./testShow";
 
 const FEED_URL = "https://show.example/feed.xml";
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-export const getAudioUrl = (index) => `https://media.example/${index}.mp3`;
 
 const startApp = async (baseAdapters, silenceMode) => {
     const adapters = { ...baseAdapters, ...createFakeAudioAdapters(baseAdapters, { silenceMode }) };
@@ -36,21 +34,12 @@ const startApp = async (baseAdapters, silenceMode) => {
 
 /**
  * Starts the real services on fake adapters, subscribed to one podcast. `keys` are its item keys, newest first.
- * An episode is `{ durationSec = 600, feedDurationSec, cuts, url }` plus any item fields of `buildRssFeed`.
+ * `episodes` are those of `buildEpisodeItems`.
  */
 export const createListeningHarness = async ({ episodes = [{}, {}, {}], silenceMode, feedUrl = FEED_URL } = {}) => {
     const baseAdapters = createFakeAdapters();
-    const items = episodes.map(({ durationSec = 600, feedDurationSec = durationSec, cuts, ...fields }, index) => {
-        const url = fields.url ?? getAudioUrl(index);
-        baseAdapters.addAudio(url, { durationSec, cuts });
-        return {
-            id: `episode-${index}`,
-            title: `Episode ${index}`,
-            publishedAt: baseAdapters.clock.getTime() - (index + 1) * DAY_MS,
-            audio: { url, durationSec: feedDurationSec, type: "audio/mpeg" },
-            ...fields,
-        };
-    });
+    addEpisodeAudio(baseAdapters, episodes);
+    const items = buildEpisodeItems(episodes, baseAdapters.clock.getTime());
     const body = buildRssFeed({ title: "The Show", imageUrl: "https://show.example/cover.png", items });
     baseAdapters.fetch.setResponse(FEED_URL, { body });
 
@@ -58,6 +47,5 @@ export const createListeningHarness = async ({ episodes = [{}, {}, {}], silenceM
     const { library, subscriptions } = app.services;
     await subscriptions.subscribe((await subscriptions.previewFeed(feedUrl)).download);
     const [{ id: feedId }] = library.feeds.getAll();
-    const keys = items.map(({ id }) => library.items.getAll().find((item) => item.id === id).key);
-    return { ...app, feedId, keys };
+    return { ...app, feedId, keys: findItemKeys(library, items) };
 };

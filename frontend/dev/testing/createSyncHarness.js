@@ -4,10 +4,10 @@ import { createServices } from "../../src/services/createServices";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { createFakeClock } from "../fakes/createFakeDeviceState";
 import { buildRssFeed } from "../fixtures/buildFeeds";
+import { DAY_MS } from "../fixtures/durations.js";
 import { createSyncServer } from "../syncServer/createSyncServer";
 
 export const SERVER_URL = "https://sync.example";
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Returns the fake fetch's responder that passes requests to the in-memory `server`. */
 export const createServerResponder =

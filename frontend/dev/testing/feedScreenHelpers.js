@@ -1,9 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-
 import { buildRssFeed } from "../fixtures/buildFeeds";
 import { renderApp } from "./renderApp";
-
-const MODAL_ANIMATION_MS = 500;
 
 export const getFeedUrl = (title) => `https://${title.toLowerCase()}.example/feed.xml`;
 
@@ -30,11 +26,3 @@ export const renderWithFeeds = (feeds, { route, prepare } = {}) =>
             await prepare?.({ adapters, services });
         },
     });
-
-export const findButton = (name) => screen.findByRole("button", { name });
-
-/** Presses a control, and completes the work and the modal animation that it starts. */
-export const pressControl = async (name, role = "button") => {
-    await fireEvent.press(await screen.findByRole(role, { name }));
-    await act(() => jest.advanceTimersByTimeAsync(MODAL_ANIMATION_MS));
-};

@@ -1,11 +1,10 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { FAKE_START_TIME } from "../fakes/createFakeDeviceState";
 
 import { buildRssFeed } from "../fixtures/buildFeeds";
-import { getFeedUrl, pressControl, renderWithFeeds } from "./feedScreenHelpers";
-
-const SETTLE_MS = 600;
-const HOUR_MS = 3_600_000;
-const FAKE_CLOCK_TIME = Date.UTC(2027, 0, 10, 12);
+import { DAY_MS } from "../fixtures/durations.js";
+import { getFeedUrl, renderWithFeeds } from "./feedScreenHelpers";
+import { advanceTimers, pressControl } from "./interactions";
 
 export const GAZETTE_URL = getFeedUrl("Gazette");
 
@@ -18,7 +17,7 @@ export const buildGazetteResponse = (titles) => ({
             title,
             summary: `About the ${title.toLowerCase()} plan.`,
             imageUrl: `https://images.example/${title}.png`,
-            publishedAt: FAKE_CLOCK_TIME - index * 24 * HOUR_MS,
+            publishedAt: FAKE_START_TIME - index * DAY_MS,
         })),
     }),
 });
@@ -36,8 +35,6 @@ export const renderGazetteList = async (options) => {
     await pressControl(/^Gazette/);
     return app;
 };
-
-export const advanceTimers = () => act(() => jest.advanceTimersByTimeAsync(SETTLE_MS));
 
 export const findItemKey = (services, title) =>
     services.library.items.getAll().find((item) => item.title === title).key;

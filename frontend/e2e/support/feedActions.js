@@ -1,8 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { buildRssFeed } from "../../dev/fixtures/buildFeeds.js";
-
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from "../../dev/fixtures/durations.js";
 
 /** Returns an RSS document with the items "Story 1" (the oldest) to "Story <itemCount>". */
 export const buildStoryFeed = (title, itemCount) =>

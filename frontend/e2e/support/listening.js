@@ -1,10 +1,9 @@
 import { buildRssFeed } from "../../dev/fixtures/buildFeeds.js";
+import { DAY_MS } from "../../dev/fixtures/durations.js";
 import { getTestEpisode } from "../../dev/fixtures/testEpisodes.js";
 
 const SHOW_URL = "https://workshop.example/feed.xml";
 export const SHOW_TITLE = "The Workshop";
-
-const DAY_MS = 86_400_000;
 
 /**
  * Subscribes to a show of `episodes`, newest first, and returns their audio URLs. An episode is

@@ -1,11 +1,6 @@
 import { flushPromises } from "../../../dev/fakes/audio/fakeAudio";
-import {
-    buildBody,
-    createLibraryHarness,
-    FEED_URL,
-    HOUR_MS,
-    OTHER_FEED_URL,
-} from "../../../dev/testing/createLibraryHarness";
+import { HOUR_MS } from "../../../dev/fixtures/durations.js";
+import { buildBody, createLibraryHarness, FEED_URL, OTHER_FEED_URL } from "../../../dev/testing/createLibraryHarness";
 
 let app;
 let feedId;

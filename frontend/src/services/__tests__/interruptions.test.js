@@ -1,9 +1,9 @@
+import { HOUR_MS } from "../../../dev/fixtures/durations.js";
 import {
     buildBody,
     buildTitles,
     createLibraryHarness,
     FEED_URL,
-    HOUR_MS,
     OTHER_FEED_URL,
 } from "../../../dev/testing/createLibraryHarness";
 import { isCountedAsUnread } from "../library/records";

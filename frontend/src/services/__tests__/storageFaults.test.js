@@ -1,4 +1,5 @@
-import { createLibraryHarness, HOUR_MS, OTHER_FEED_URL } from "../../../dev/testing/createLibraryHarness";
+import { HOUR_MS } from "../../../dev/fixtures/durations.js";
+import { createLibraryHarness, OTHER_FEED_URL } from "../../../dev/testing/createLibraryHarness";
 
 let app;
 let feedId;
@@ -14,7 +15,7 @@ beforeEach(async () => {
 
 describe("a full disk", () => {
     test("at first launch is named as the cause, and start-up can be retried", async () => {
-        app = await createLibraryHarness({ starts: false });
+        app = await createLibraryHarness({ shouldStart: false });
         app.adapters.writeFaults.fillDisk();
         await app.start();
         expect(app.lifecycle.store.getState().startupError.code).toBe("write-failed");

@@ -1,5 +1,6 @@
 import { flushPromises } from "../../../../dev/fakes/audio/fakeAudio";
-import { createListeningHarness, getAudioUrl } from "../../../../dev/testing/createListeningHarness";
+import { createListeningHarness } from "../../../../dev/testing/createListeningHarness";
+import { getAudioUrl } from "../../../../dev/testing/testShow";
 
 const createHarness = async (options) => {
     const harness = await createListeningHarness(options);

@@ -1,4 +1,5 @@
-import { buildBody, createLibraryHarness, HOUR_MS } from "../../../../dev/testing/createLibraryHarness";
+import { HOUR_MS } from "../../../../dev/fixtures/durations.js";
+import { buildBody, createLibraryHarness } from "../../../../dev/testing/createLibraryHarness";
 
 let app;
 

@@ -1,4 +1,5 @@
-import { buildTitles, createLibraryHarness, HOUR_MS } from "../../../../dev/testing/createLibraryHarness";
+import { HOUR_MS } from "../../../../dev/fixtures/durations.js";
+import { buildTitles, createLibraryHarness } from "../../../../dev/testing/createLibraryHarness";
 
 const TITLES = buildTitles(6);
 

@@ -1,10 +1,9 @@
 import { flushPromises } from "../../../../dev/fakes/audio/fakeAudio";
+import { HOUR_MS, MINUTE_MS } from "../../../../dev/fixtures/durations.js";
 import {
     buildTitles,
     createLibraryHarness,
     FEED_URL,
-    HOUR_MS,
-    MINUTE_MS,
     OTHER_FEED_URL,
 } from "../../../../dev/testing/createLibraryHarness";
 

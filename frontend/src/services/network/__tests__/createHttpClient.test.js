@@ -6,7 +6,7 @@ import { createHttpClient, USER_AGENT } from "../createHttpClient";
 const PAGE_URL = "https://kiln.example/page";
 const CREDENTIALS = { origin: "https://kiln.example", username: "member", password: "pässword" };
 
-const setUp = () => {
+const setUpClient = () => {
     const adapters = createFakeAdapters();
     const connectivity = createConnectivity({ adapters });
     const { fetchResource } = createHttpClient({ adapters, connectivity });
@@ -30,7 +30,7 @@ describe("timeouts", () => {
 
     /** Returns `getOutcome(ms)`, which advances the timers and gives "pending", "done" or the error code. */
     const watchRequest = (responder) => {
-        const { fetch, fetchPage } = setUp();
+        const { fetch, fetchPage } = setUpClient();
         fetch.setResponse(PAGE_URL, responder);
         let outcome = "pending";
         fetchPage().then(
@@ -61,7 +61,7 @@ describe("timeouts", () => {
 
 describe("size limit", () => {
     test("a declared length over the limit is refused before the body is read", async () => {
-        const { fetch, fetchPage } = setUp();
+        const { fetch, fetchPage } = setUpClient();
         const next = jest.fn();
         const chunks = { [Symbol.iterator]: () => ({ next }) };
         fetch.setResponse(PAGE_URL, { headers: { "content-length": 2_000_000 }, chunks });
@@ -70,7 +70,7 @@ describe("size limit", () => {
     });
 
     test("an endless body is refused at the limit", async () => {
-        const { fetch, fetchPage } = setUp();
+        const { fetch, fetchPage } = setUpClient();
         const chunks = { [Symbol.iterator]: () => ({ next: () => ({ value: "x".repeat(100_000) }) }) };
         fetch.setResponse(PAGE_URL, { chunks });
         await expect(fetchPage()).rejects.toMatchObject({ code: "too-large" });
@@ -79,7 +79,7 @@ describe("size limit", () => {
 
 describe("redirects", () => {
     const fetchThroughRedirects = (redirectCount) => {
-        const { fetch, fetchPage, redirect } = setUp();
+        const { fetch, fetchPage, redirect } = setUpClient();
         for (let index = 0; index < redirectCount; index++) redirect(`${PAGE_URL}${index || ""}`, `/page${index + 1}`);
         fetch.setResponse(`${PAGE_URL}${redirectCount}`, { body: "end" });
         return fetchPage();
@@ -98,7 +98,7 @@ describe("redirects", () => {
         [301, 302, "/second"],
         [307, 301, "/page"],
     ])("statuses %i then %i make %s the permanent URL", async (firstStatus, secondStatus, expectedPath) => {
-        const { fetch, fetchPage, redirect } = setUp();
+        const { fetch, fetchPage, redirect } = setUpClient();
         redirect(PAGE_URL, "/second", firstStatus);
         redirect("https://kiln.example/second", "/third", secondStatus);
         fetch.setResponse("https://kiln.example/third", {});
@@ -108,7 +108,7 @@ describe("redirects", () => {
     test.each(["file:///library.json", "ftp://kiln.example/", "data:text/plain,x"])(
         "%s is not requested",
         async (url) => {
-            const { fetch, fetchPage, redirect } = setUp();
+            const { fetch, fetchPage, redirect } = setUpClient();
             redirect(PAGE_URL, url);
             await expect(fetchPage()).rejects.toMatchObject({ code: "unsupported-scheme" });
             await expect(fetchPage({ url })).rejects.toMatchObject({ code: "unsupported-scheme" });
@@ -117,7 +117,7 @@ describe("redirects", () => {
     );
 
     test("isUrlAllowed can refuse the target", async () => {
-        const { fetch, fetchPage, redirect } = setUp();
+        const { fetch, fetchPage, redirect } = setUpClient();
         redirect(PAGE_URL, "http://kiln.example/plain");
         const isUrlAllowed = (url) => url.startsWith("https:");
         await expect(fetchPage({ isUrlAllowed })).rejects.toMatchObject({ code: "url-not-allowed" });
@@ -131,7 +131,7 @@ describe("redirects", () => {
         ["another port", "https://kiln.example:8443/next", false],
         ["plain http", "http://kiln.example/next", false],
     ])("credentials and a redirect to %s (%s): sent is %s", async (_, url, isSent) => {
-        const { fetch, fetchPage, redirect } = setUp();
+        const { fetch, fetchPage, redirect } = setUpClient();
         redirect(PAGE_URL, url);
         fetch.setResponse(url, {});
         await fetchPage({ credentials: CREDENTIALS });
@@ -144,7 +144,7 @@ describe("redirects", () => {
 });
 
 test("a request has the fixed User-Agent and no other header", async () => {
-    const { fetch, fetchPage } = setUp();
+    const { fetch, fetchPage } = setUpClient();
     fetch.setResponse(PAGE_URL, { headers: { "set-cookie": "id=1" } });
     await fetchPage();
     await fetchPage();
@@ -158,19 +158,19 @@ test.each([
     [429, "rate-limited"],
     [500, "http-error"],
 ])("status %i gives the code %s", async (status, code) => {
-    const { fetch, fetchPage } = setUp();
+    const { fetch, fetchPage } = setUpClient();
     fetch.setResponse(PAGE_URL, { status });
     await expect(fetchPage()).rejects.toMatchObject({ code });
 });
 
 test("an ETag that cannot be sent back is ignored", async () => {
-    const { fetch, fetchPage } = setUp();
+    const { fetch, fetchPage } = setUpClient();
     fetch.setResponse(PAGE_URL, { headers: { etag: '"café"' } });
     expect((await fetchPage()).etag).toBeNull();
 });
 
 test("a request that fails because the connection was lost reports offline", async () => {
-    const { fetch, fetchPage, network } = setUp();
+    const { fetch, fetchPage, network } = setUpClient();
     fetch.setResponse(PAGE_URL, () => {
         network.setState({ isOnline: false });
         return new TypeError("Connection lost");
@@ -179,7 +179,7 @@ test("a request that fails because the connection was lost reports offline", asy
 });
 
 test("a request that broke while the app was suspended is sent again", async () => {
-    const { fetch, fetchPage, clock } = setUp();
+    const { fetch, fetchPage, clock } = setUpClient();
     fetch.setResponse(PAGE_URL, () => {
         clock.advanceTime(600_000);
         fetch.setResponse(PAGE_URL, { body: "text" });

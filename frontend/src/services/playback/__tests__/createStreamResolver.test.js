@@ -1,4 +1,5 @@
-import { createListeningHarness, getAudioUrl } from "../../../../dev/testing/createListeningHarness";
+import { createListeningHarness } from "../../../../dev/testing/createListeningHarness";
+import { getAudioUrl } from "../../../../dev/testing/testShow";
 import { removeAnalyticsPrefixes } from "../removeAnalyticsPrefixes";
 
 const PREFIXED_URL = "https://pdst.fm/e/media.example/0.mp3";

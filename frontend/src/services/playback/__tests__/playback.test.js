@@ -1,4 +1,5 @@
-import { createListeningHarness, getAudioUrl } from "../../../../dev/testing/createListeningHarness";
+import { createListeningHarness } from "../../../../dev/testing/createListeningHarness";
+import { getAudioUrl } from "../../../../dev/testing/testShow";
 
 describe("commands", () => {
     test("play streams the episode and follows its progress", async () => {

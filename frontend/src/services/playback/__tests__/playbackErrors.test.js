@@ -1,4 +1,5 @@
-import { createListeningHarness, getAudioUrl } from "../../../../dev/testing/createListeningHarness";
+import { createListeningHarness } from "../../../../dev/testing/createListeningHarness";
+import { getAudioUrl } from "../../../../dev/testing/testShow";
 import { getErrorMessage } from "../../../utils/getErrorMessage";
 
 afterEach(() => jest.useRealTimers());

@@ -1,7 +1,7 @@
 import { createFakeAdapters } from "../../../../dev/fakes/createFakeAdapters";
 import { migrateSchema } from "../migrateSchema";
 
-const setUp = (storedVersion) => {
+const setUpMigrations = (storedVersion) => {
     const adapters = createFakeAdapters();
     if (storedVersion !== undefined) adapters.keyValueStorage.values.set("schemaVersion", storedVersion);
     const calls = [];
@@ -15,13 +15,13 @@ test.each([
     ["2", ["2 to 3"]],
     ["3", []],
 ])("stored version %s runs the migrations %j", async (storedVersion, expectedCalls) => {
-    const { adapters, calls, migrations, getVersion } = setUp(storedVersion);
+    const { adapters, calls, migrations, getVersion } = setUpMigrations(storedVersion);
     await migrateSchema(adapters, migrations);
     expect([calls, getVersion()]).toEqual([expectedCalls, "3"]);
 });
 
 test("an interrupted migration runs again, and a finished one does not", async () => {
-    const { adapters, calls, migrations } = setUp("1");
+    const { adapters, calls, migrations } = setUpMigrations("1");
     adapters.writeFaults.interruptAtWrite(2);
     await expect(migrateSchema(adapters, migrations)).rejects.toMatchObject({ code: "write-failed" });
     adapters.writeFaults.clear();
@@ -33,7 +33,7 @@ test.each([
     ["4", "newer-schema"],
     ["three", "read-failed"],
 ])("stored version %s is refused unchanged with %s", async (storedVersion, code) => {
-    const { adapters, migrations } = setUp(storedVersion);
+    const { adapters, migrations } = setUpMigrations(storedVersion);
     await expect(migrateSchema(adapters, migrations)).rejects.toMatchObject({ code });
     expect(adapters.writeFaults.getWriteCount()).toBe(0);
 });
