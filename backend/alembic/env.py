@@ -14,5 +14,6 @@ def run_migrations(connection: Connection) -> None:
 if "connection" in context.config.attributes:
     run_migrations(context.config.attributes["connection"])
 else:
-    with begin_transaction(create_database_engine(load_settings().database_url)) as new_connection:
+    engine = create_database_engine(load_settings().database_url)
+    with engine.connect() as new_connection, begin_transaction(new_connection):
         run_migrations(new_connection)

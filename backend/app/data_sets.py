@@ -49,8 +49,8 @@ def delete_expired_records(connection: Connection, data_set_id: int) -> int:
     return int(connection.execute(DELETE_EXPIRED_RECORDS, {"data_set_id": data_set_id}).scalar_one())
 
 
-def delete_data_set(engine: Engine, token_hash: bytes) -> None:
-    with begin_transaction(engine) as connection:
+def delete_data_set(connection: Connection, token_hash: bytes) -> None:
+    with begin_transaction(connection):
         data_set = lock_data_set(connection, token_hash)
         connection.execute(delete(Record).where(Record.data_set_id == data_set.id))
         connection.execute(update(DataSet).where(DataSet.id == data_set.id).values(size_bytes=0, deleted_at=func.now()))
@@ -62,7 +62,7 @@ def purge_expired_records(engine: Engine) -> int:
         query = select(Record.data_set_id).where(Record.expires_at <= func.now()).distinct()
         data_set_ids = connection.scalars(query).all()
     for data_set_id in data_set_ids:
-        with begin_transaction(engine) as connection:
+        with engine.connect() as connection, begin_transaction(connection):
             connection.execute(select(DataSet.id).where(DataSet.id == data_set_id).with_for_update())
             delete_expired_records(connection, data_set_id)
     return len(data_set_ids)

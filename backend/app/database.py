@@ -35,10 +35,12 @@ def create_database_engine(database_url: str) -> Engine:
 
 
 @contextmanager
-def begin_transaction(engine: Engine) -> Iterator[Connection]:
+def begin_transaction(connection: Connection) -> Iterator[None]:
     """Uses READ COMMITTED, so a statement that follows a row lock sees what the lock's previous holder wrote."""
-    with engine.connect().execution_options(isolation_level="READ COMMITTED") as connection, connection.begin():
-        yield connection
+    # SQLAlchemy counts an autocommitted statement as an open transaction, in which the level cannot change.
+    connection.commit()
+    with connection.execution_options(isolation_level="READ COMMITTED").begin():
+        yield
 
 
 @contextmanager
@@ -66,5 +68,5 @@ def create_database_if_absent(engine: Engine) -> None:
 
 
 def migrate_database(engine: Engine) -> None:
-    with begin_transaction(engine) as connection:
+    with engine.connect() as connection, begin_transaction(connection):
         command.upgrade(Config(ALEMBIC_CONFIG_PATH, attributes={"connection": connection}), "head")

@@ -2,7 +2,7 @@
 
 from datetime import UTC, datetime
 
-from sqlalchemy import Engine, text
+from sqlalchemy import Connection, text
 
 from app.data_sets import check_not_deleted
 from app.errors import ApiError
@@ -16,15 +16,17 @@ SELECT_PAGE = text(f"""
     SELECT generation_id, deleted_at, records_json, page.last_stored_at, has_more
     FROM data_sets, LATERAL (
         SELECT
-            string_agg(concat(
-                '{{"id":"', id, '","type":"', type, '","payload":"', payload,
-                '","updatedAt":"', to_char(updated_at AT TIME ZONE 'UTC', '{TIMESTAMP_FORMAT}'),
-                '","expiresAt":"' || to_char(expires_at AT TIME ZONE 'UTC', '{TIMESTAMP_FORMAT}'), '"}}'
-            ), ',') FILTER (WHERE is_on_page) AS records_json,
+            string_agg(
+                '{{"id":"' || id || '","type":"' || type
+                || '","updatedAt":"' || to_char(updated_at AT TIME ZONE 'UTC', '{TIMESTAMP_FORMAT}')
+                || coalesce('","expiresAt":"' || to_char(expires_at AT TIME ZONE 'UTC', '{TIMESTAMP_FORMAT}'), '')
+                || '","payload":"' || payload || '"}}',
+                ','
+            ) FILTER (WHERE is_on_page) AS records_json,
             max(stored_at) FILTER (WHERE is_on_page) AS last_stored_at,
             bool_or(NOT is_on_page) AS has_more
         FROM (
-            SELECT *,
+            SELECT id, type, updated_at, expires_at, payload, stored_at,
                 row_number() OVER preceding_records <= :limit
                 AND sum(octet_length(payload) + {RECORD_OVERHEAD_BYTES}) OVER preceding_records <= {MAX_BODY_BYTES}
                 AS is_on_page
@@ -39,10 +41,9 @@ SELECT_PAGE = text(f"""
 """)
 
 
-def load_page_json(engine: Engine, token_hash: bytes, since: datetime, limit: int) -> bytes:
+def load_page_json(connection: Connection, token_hash: bytes, since: datetime, limit: int) -> bytes:
     """Returns a serialized PullResponse of at most limit records and MAX_BODY_BYTES bytes."""
-    with engine.connect() as connection:
-        page = connection.execute(SELECT_PAGE, {"token_hash": token_hash, "since": since, "limit": limit}).first()
+    page = connection.execute(SELECT_PAGE, {"token_hash": token_hash, "since": since, "limit": limit}).first()
     if page is None:
         raise ApiError("unknown-data-set", "No data set exists for this token.")
     check_not_deleted(page)

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import Connection, Engine, text, update
+from sqlalchemy import Connection, text, update
 
 from app.data_sets import delete_expired_records, lock_data_set
 from app.database import begin_transaction
@@ -103,7 +103,9 @@ def upsert_records(
     }
 
 
-def store_records(engine: Engine, token_hash: bytes, records: Sequence[SyncRecord], max_data_set_bytes: int) -> int:
+def store_records(
+    connection: Connection, token_hash: bytes, records: Sequence[SyncRecord], max_data_set_bytes: int
+) -> int:
     """Stores all winning records or none, and returns their number.
 
     The data set stays locked until the commit, so records become visible in stored_at order and a pull skips none.
@@ -111,7 +113,7 @@ def store_records(engine: Engine, token_hash: bytes, records: Sequence[SyncRecor
     check_unique_ids(records)
     check_clock_skew(records)
 
-    with begin_transaction(engine) as connection:
+    with begin_transaction(connection):
         data_set = lock_data_set(connection, token_hash)
         size_bytes = delete_expired_records(connection, data_set.id)
         growth_by_id = upsert_records(connection, data_set.id, data_set.last_stored_at, records)

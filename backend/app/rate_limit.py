@@ -3,7 +3,7 @@
 import hmac
 from ipaddress import IPv6Address, ip_address
 
-from sqlalchemy import Engine, text
+from sqlalchemy import Connection, text
 
 from app.config import Settings
 from app.errors import ApiError
@@ -36,17 +36,16 @@ def get_network_prefix(client_address: str) -> bytes:
     return address.packed
 
 
-def enforce_rate_limits(engine: Engine, settings: Settings, client_address: str, token_hash: bytes) -> None:
+def enforce_rate_limits(connection: Connection, settings: Settings, client_address: str, token_hash: bytes) -> None:
     # Keyed with a value that the database does not hold: a plain hash of an IPv4 address is reversible by enumeration.
     secret = (settings.rate_limit_secret or settings.database_url).encode()
     address_key = hmac.digest(secret, b"address:" + get_network_prefix(client_address), "sha256")
     token_key = hmac.digest(secret, b"token:" + token_hash, "sha256")
 
-    with engine.connect() as connection:
-        parameters = {"address_key": address_key, "token_key": token_key, "window": RATE_LIMIT_WINDOW}
-        windows = {window.key: window for window in connection.execute(COUNT_REQUEST, parameters)}
-        if any(window.request_count == 1 for window in windows.values()):
-            connection.execute(DELETE_ENDED_WINDOWS)
+    parameters = {"address_key": address_key, "token_key": token_key, "window": RATE_LIMIT_WINDOW}
+    windows = {window.key: window for window in connection.execute(COUNT_REQUEST, parameters)}
+    if any(window.request_count == 1 for window in windows.values()):
+        connection.execute(DELETE_ENDED_WINDOWS)
 
     for scope, window, limit in (
         ("address", windows[address_key], settings.address_requests_per_minute),

@@ -22,9 +22,17 @@ sync_blueprint = APIBlueprint(
 def check_request() -> None:
     state = get_app_state()
     g.token_hash = get_token_hash()
-    enforce_rate_limits(state.engine, state.settings, request.remote_addr or "", g.token_hash)
+    # One connection serves the whole request, because each checkout costs a round trip for its ping.
+    g.connection = state.engine.connect()
+    enforce_rate_limits(g.connection, state.settings, request.remote_addr or "", g.token_hash)
     if request.method == "POST":
         check_request_body()
+
+
+@sync_blueprint.teardown_request
+def release_connection(_error: BaseException | None) -> None:
+    if "connection" in g:
+        g.connection.close()
 
 
 @sync_blueprint.after_request
@@ -43,8 +51,8 @@ def push_records(body: PushRequest) -> dict[str, int]:
 
     A record replaces the stored one when its updatedAt is later, or equal with a bytewise greater payload string.
     """
-    state = get_app_state()
-    return {"acceptedCount": store_records(state.engine, g.token_hash, body.records, state.settings.max_data_set_bytes)}
+    max_bytes = get_app_state().settings.max_data_set_bytes
+    return {"acceptedCount": store_records(g.connection, g.token_hash, body.records, max_bytes)}
 
 
 @sync_blueprint.get(
@@ -54,12 +62,12 @@ def push_records(body: PushRequest) -> dict[str, int]:
 )
 def pull_records(query: PullQuery) -> Response:
     """Returns the records stored after since, in the order in which they were stored."""
-    page_json = load_page_json(get_app_state().engine, g.token_hash, query.since, query.limit)
+    page_json = load_page_json(g.connection, g.token_hash, query.since, query.limit)
     return Response(page_json, mimetype="application/json")
 
 
 @sync_blueprint.delete("/sync", operation_id="deleteRecords", responses={204: None})
 def delete_records() -> Response:
     """Deletes every record. Later calls with this token get status 410."""
-    delete_data_set(get_app_state().engine, g.token_hash)
+    delete_data_set(g.connection, g.token_hash)
     return Response(status=204)

@@ -14,7 +14,7 @@ from pathlib import Path
 
 import requests
 from dotenv import dotenv_values
-from sqlalchemy import make_url
+from sqlalchemy import make_url, text
 
 from app.config import Settings
 from app.database import connect_to_maintenance_database
@@ -27,6 +27,9 @@ DEFAULT_ENVIRONMENT = {
     "TOKEN_REQUESTS_PER_MINUTE": "1000000",
     "ADDRESS_REQUESTS_PER_MINUTE": "1000000",
 }
+TERMINATE_OWN_SESSIONS = text(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = :name AND usename = current_user"
+)
 
 
 def find_database_url() -> str:
@@ -45,7 +48,9 @@ def reserve_database_url() -> Iterator[str]:
         yield url.set(drivername="postgresql").render_as_string(hide_password=False)
     finally:
         with connect_to_maintenance_database(url) as connection:
-            connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+            # WITH (FORCE) would also signal an autovacuum worker, which a role with only CREATEDB may not do.
+            connection.execute(TERMINATE_OWN_SESSIONS, {"name": name})
+            connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name}")
 
 
 def run_module(database_url: str, *arguments: str, check: bool = True) -> subprocess.CompletedProcess[str]:
