@@ -75,7 +75,7 @@ describe("finding the body", () => {
         expect(await extractText(`<div>${createParagraph("Intro")}<ol>${items}</ol></div>`)).toMatch(/^Intro/);
     });
 
-    test("adds the standfirst and lead image from above the body", async () => {
+    test("adds the lead paragraph and lead image from above the body", async () => {
         const lead = `<p class="standfirst">${createSentence("This short summary")}</p><figure><img src="/lead.jpg"></figure>`;
         const { html } = await extractPage(`<header>${HEADLINE}${lead}</header><div>${OPENING}${CLOSING}</div>`);
         expect(html).toMatch(/This short summary.*example\.com\/lead\.jpg.*Opening 0/);

@@ -10,8 +10,8 @@ const HINT_WEIGHTS = {
     [Hint.NONE]: 1,
     [Hint.BODY]: 1.5,
     [Hint.CAPTION]: 0.5,
-    [Hint.FURNITURE]: 0.5,
-    [Hint.FOREIGN]: 0.15,
+    [Hint.PERIPHERAL]: 0.5,
+    [Hint.UNRELATED]: 0.15,
 };
 const BEFORE_HEADLINE_WEIGHT = 0.4;
 // A node's weight halves when this much other prose lies between the headline and it.
@@ -133,14 +133,14 @@ const expandToAncestor = (node) => {
 };
 
 /** Hints the outermost element that a heading such as "Comments" or "Related stories" opens. */
-const hintTrailerSections = (nodes) => {
+const markTrailerSections = (nodes) => {
     for (const heading of nodes) {
         if (!HEADING_TAGS.has(heading.name) || heading.textLength > MAX_TRAILER_HEADING_LENGTH) continue;
         if (!isSmallSubtree(heading)) continue;
         let section = heading;
         while (section.parent && section.parent.firstTextChild === section) section = section.parent;
         const isSection = section.parent !== null && section.textLength > heading.textLength;
-        if (isSection && TRAILER_HEADING_PATTERN.test(getVisibleText(heading))) section.hint = Hint.FOREIGN;
+        if (isSection && TRAILER_HEADING_PATTERN.test(getVisibleText(heading))) section.hint = Hint.UNRELATED;
     }
 };
 
@@ -148,17 +148,17 @@ const hintTrailerSections = (nodes) => {
 const isStrayText = (node, headline) => {
     if (headline === null || node.prose > MAX_STRAY_PROSE) return false;
     for (let ancestor = node; !containsNode(ancestor, headline); ancestor = ancestor.parent) {
-        if (ancestor.hint === Hint.FOREIGN) return true;
+        if (ancestor.hint === Hint.UNRELATED) return true;
     }
     return false;
 };
 
-/** Page builders give every section the same class, so a class that wraps the article's text is not furniture. */
+/** Page builders give every section the same class, so a class that wraps the article's text is not peripheral. */
 const clearRepeatedHints = (densestNode) => {
     for (let node = densestNode; node.parent !== null; node = node.parent) {
-        if (node.hint !== Hint.FURNITURE || !node.attributes.class) continue;
+        if (node.hint !== Hint.PERIPHERAL || !node.attributes.class) continue;
         for (const sibling of node.parent.children) {
-            if (sibling !== node && sibling.hint === Hint.FURNITURE && hasSameMarkup(sibling, node))
+            if (sibling !== node && sibling.hint === Hint.PERIPHERAL && hasSameMarkup(sibling, node))
                 sibling.hint = Hint.NONE;
         }
     }
@@ -166,7 +166,7 @@ const clearRepeatedHints = (densestNode) => {
 
 /** Returns the node that holds the article, or null when the page has none. This generator pauses between steps. */
 export function* findArticleNode(nodes, headline) {
-    hintTrailerSections(nodes);
+    markTrailerSections(nodes);
     yield;
     const densestNode = yield* findDensestNode(nodes, headline);
     if (densestNode === null) return null;

@@ -1,23 +1,23 @@
 import { isIcon, isImage } from "../html/images";
 import { getVisibleText } from "../html/tree";
-import { STANDFIRST_NAME_PATTERN } from "./markupRules";
+import { LEAD_PARAGRAPH_NAME_PATTERN } from "./markupRules";
 import { containsNode, getLinkDensity, isBoilerplate, isCaptionNode, isMeasured, isSmallSubtree } from "./measurePage";
 
 const MAX_DISTANCE = 250;
-const MIN_STANDFIRST_LENGTH = 80;
-const MAX_STANDFIRST_LENGTH = 800;
+const MIN_LEAD_PARAGRAPH_LENGTH = 80;
+const MAX_LEAD_PARAGRAPH_LENGTH = 800;
 const MAX_CAPTION_LENGTH = 400;
 const COMPARED_LENGTH = 50;
 
 const isIllustration = (element) => isImage(element) && !isIcon(element);
 
-const isStandfirst = (node) =>
-    node.textLength >= MIN_STANDFIRST_LENGTH &&
-    node.textLength <= MAX_STANDFIRST_LENGTH &&
+const isLeadParagraph = (node) =>
+    node.textLength >= MIN_LEAD_PARAGRAPH_LENGTH &&
+    node.textLength <= MAX_LEAD_PARAGRAPH_LENGTH &&
     node.mediaCount === 0 &&
     isSmallSubtree(node) &&
     getLinkDensity(node) < 0.3 &&
-    STANDFIRST_NAME_PATTERN.test(node.attributes.class ?? "");
+    LEAD_PARAGRAPH_NAME_PATTERN.test(node.attributes.class ?? "");
 
 const isLeadCaption = (node) => isCaptionNode(node) && node.textLength > 0 && node.textLength <= MAX_CAPTION_LENGTH;
 
@@ -61,13 +61,13 @@ const getNodesBetween = (nodes, headline, article) => {
     return nodesBetween;
 };
 
-/** Returns the standfirst and the lead figure, which templates often place between the headline and the body. */
+/** Returns the lead paragraph and the lead figure, which templates often place between the headline and the body. */
 export const findLeadNodes = ({ nodes, headline, article, text }) => {
     if (headline === null || article.index - headline.index > MAX_DISTANCE) return [];
     const candidates = getNodesBetween(nodes, headline, article);
-    const standfirst = candidates.find(
-        (node) => isStandfirst(node) && !text.includes(getVisibleText(node).slice(0, COMPARED_LENGTH)),
+    const leadParagraph = candidates.find(
+        (node) => isLeadParagraph(node) && !text.includes(getVisibleText(node).slice(0, COMPARED_LENGTH)),
     );
     const image = candidates.find(isLeadImage);
-    return [standfirst, image && createLeadFigure(image, candidates, article)].filter(Boolean);
+    return [leadParagraph, image && createLeadFigure(image, candidates, article)].filter(Boolean);
 };

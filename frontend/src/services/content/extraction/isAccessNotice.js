@@ -28,7 +28,8 @@ const isPaywallNotice = (node) =>
 const hasPaywallNotice = (nodes, startIndex, endIndex) => {
     for (let index = startIndex; index < Math.min(endIndex, nodes.length);) {
         const node = nodes[index];
-        const isSkipped = index > startIndex && node.hint === Hint.FOREIGN && !node.attributes.role?.endsWith("dialog");
+        const isSkipped =
+            index > startIndex && node.hint === Hint.UNRELATED && !node.attributes.role?.endsWith("dialog");
         if (!isSkipped && isPaywallNotice(node)) return true;
         index = isSkipped ? node.endIndex : index + 1;
     }

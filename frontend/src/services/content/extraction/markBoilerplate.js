@@ -4,7 +4,7 @@ import { Hint } from "./markupRules";
 import { getLinkDensity, isMeasured, isSmallSubtree } from "./measurePage";
 
 // An element with this share of the article's prose is part of it, whatever its name suggests.
-const MAX_FURNITURE_PROSE_SHARE = 0.4;
+const MAX_PERIPHERAL_PROSE_SHARE = 0.4;
 const MAX_LINK_DENSITY = 0.6;
 const MAX_IMAGE_LABEL_LENGTH = 25;
 const MIN_TEASER_COUNT = 3;
@@ -24,10 +24,10 @@ const isQuoteWrapper = (node) =>
     isSmallSubtree(node) &&
     findElements(node, (child) => child.name === "blockquote" && child.textLength > node.textLength / 2).length > 0;
 
-const isMinor = (node, article) => node.prose < article.prose * MAX_FURNITURE_PROSE_SHARE;
+const isMinor = (node, article) => node.prose < article.prose * MAX_PERIPHERAL_PROSE_SHARE;
 
-const isHintedFurniture = (node, article) =>
-    node.hint === Hint.FURNITURE &&
+const isHintedPeripheral = (node, article) =>
+    node.hint === Hint.PERIPHERAL &&
     isMinor(node, article) &&
     !CELL_TAGS.has(node.name) &&
     !isInSentence(node) &&
@@ -60,7 +60,7 @@ const isTeaserList = (node) => {
     return teasers.length >= MIN_TEASER_COUNT && teaserLength > node.textLength * 0.7;
 };
 
-const isForeign = (node) => node.hint === Hint.FOREIGN && (node.name !== "a" || !isInSentence(node));
+const isUnrelated = (node) => node.hint === Hint.UNRELATED && (node.name !== "a" || !isInSentence(node));
 
 /** A figure whose picture or player only a script can supply. */
 const isEmptyFigure = (node) =>
@@ -70,7 +70,7 @@ const isEmptyFigure = (node) =>
     node.children.some((child) => child.name === "figcaption" && child.textLength === node.textLength) &&
     findElements(node, (child) => child.name === "noscript" || child.name === "blockquote").length === 0;
 
-const REMOVAL_RULES = [isForeign, isHintedFurniture, isLinkGroup, isTeaserList, isEmptyFigure];
+const REMOVAL_RULES = [isUnrelated, isHintedPeripheral, isLinkGroup, isTeaserList, isEmptyFigure];
 
 /**
  * Sets `isRemoved` on the descendants of `article` whose markup or structure shows that they are not content. This

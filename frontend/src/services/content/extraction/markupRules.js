@@ -7,18 +7,18 @@ export const Hint = {
     BODY: "body",
     // The caption of an image.
     CAPTION: "caption",
-    // Small page furniture. The same words also appear on layout wrappers, so long prose overrides this hint.
-    FURNITURE: "furniture",
+    // Small controls and metadata around the article. The same words also appear on layout wrappers, so long prose overrides this hint.
+    PERIPHERAL: "peripheral",
     // Never part of the article, however much prose it holds.
-    FOREIGN: "foreign",
+    UNRELATED: "unrelated",
 };
 
-export const FOREIGN_TAGS = createNameSet("nav footer");
-export const FURNITURE_TAGS = createNameSet("aside menu fieldset form");
-export const FOREIGN_ROLES = createNameSet(
+export const UNRELATED_TAGS = createNameSet("nav footer");
+export const PERIPHERAL_TAGS = createNameSet("aside menu fieldset form");
+export const UNRELATED_ROLES = createNameSet(
     "alert alertdialog banner complementary contentinfo dialog menu menubar navigation search toolbar tooltip",
 );
-export const FURNITURE_ITEM_PROPERTIES = createNameSet(
+export const PERIPHERAL_ITEM_PROPERTIES = createNameSet(
     "author creator datePublished dateModified keywords publisher breadcrumb articleSection",
 );
 
@@ -27,7 +27,7 @@ export const MODIFIER_CLASS_PATTERN =
     /^(?:has|no|not|is|with|without|tag|category|format|status|type|topic|js-has)[-_]|[-_](?:has|no|with|without)[-_]|[:[]/;
 
 /** Matched inside lower-case class names and ids. */
-export const FOREIGN_NAME_PATTERN = new RegExp(
+export const UNRELATED_NAME_PATTERN = new RegExp(
     [
         "comment(?!ary)|kommentar|comentario|disqus|replies",
         "related|recommend|recirc|read-?next|more-?(?:stories|articles|news|posts|from)|popular|trending|most-?read",
@@ -36,7 +36,7 @@ export const FOREIGN_NAME_PATTERN = new RegExp(
         "author[-_]*(?:bio|box|info|desc|about|profile|card|details)|about[-_]*(?:the[-_]*)?author",
     ].join("|"),
 );
-export const FURNITURE_NAME_PATTERN = new RegExp(
+export const PERIPHERAL_NAME_PATTERN = new RegExp(
     [
         "share|sharing|social|addthis|subscri|sign-?up|donat|advert|sponsor|adsense|adsby|werbung|anzeige",
         "sidebar|byline|dateline|timestamp|pagina|toolbar|masthead|disclaimer|copyright|postmeta|feedback",
@@ -48,7 +48,7 @@ export const FURNITURE_NAME_PATTERN = new RegExp(
 );
 
 /** Matched against whole words of class names and ids, because they are common inside other words. */
-export const FURNITURE_WORDS = createNameSet(`
+export const PERIPHERAL_WORDS = createNameSet(`
     ad ads author authors autor banner bio btn button categories control controls counter credit credits cta date dfp
     follow likes login menu meta metadata modal nav next overlay pager popup prev previous print promo rail rating
     search signin tags tools tooltip
@@ -66,7 +66,7 @@ export const CAPTION_NAME_PATTERN = /caption|cutline|bildunterschrift|legende/;
 export const TITLE_NAME_PATTERN = /title|titel|titulo|titre|headline/i;
 
 /** The summary that many sites print between the headline and the body. */
-export const STANDFIRST_NAME_PATTERN = /lead|intro|standfirst|teaser|chapo|vorspann|einleitung|abstract|excerpt/i;
+export const LEAD_PARAGRAPH_NAME_PATTERN = /lead|intro|standfirst|teaser|chapo|vorspann|einleitung|abstract|excerpt/i;
 
 /** Markup of embedded posts, which is article content whatever its class names say. */
 export const EMBEDDED_CONTENT_PATTERN = /twitter-tweet|instagram-media|embed/;

@@ -54,17 +54,17 @@ const createNode = (element, parent, page) => {
     const { name, attributes } = element;
     const isInCode = parent !== null && (parent.isInCode || CODE_TAGS.has(parent.name));
     // Some pages hide the article until a script has run, so hidden content stays a last resort.
-    const isConcealed = isHidden(element);
+    const isElementHidden = isHidden(element);
     const visibleHint = isInCode ? Hint.NONE : getHint(element, page.hintCache);
     return {
         // Some frameworks wrap the whole page in a form.
         name: name === "form" ? "div" : name,
-        attributes: isConcealed ? {} : attributes,
+        attributes: isElementHidden ? {} : attributes,
         children: [],
         parent,
         index: page.nodes.length,
         endIndex: 0,
-        hint: isConcealed ? Hint.FOREIGN : visibleHint,
+        hint: isElementHidden ? Hint.UNRELATED : visibleHint,
         isBlock: parent === null || BLOCK_TAGS.has(name),
         isInCode,
         isRemoved: false,
@@ -159,7 +159,7 @@ export const containsNode = (ancestor, node) => node.index >= ancestor.index && 
 /** Rules that read a whole subtree apply only to small ones, so that nested matches cannot multiply the work. */
 export const isSmallSubtree = (node) => node.descendantCount <= MAX_SMALL_SUBTREE_SIZE;
 
-export const isBoilerplate = (node) => node.hint === Hint.FURNITURE || node.hint === Hint.FOREIGN;
+export const isBoilerplate = (node) => node.hint === Hint.PERIPHERAL || node.hint === Hint.UNRELATED;
 
 export const isCaptionNode = (node) => node.hint === Hint.CAPTION && node.mediaCount === 0;
 
