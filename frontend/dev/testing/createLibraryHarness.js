@@ -56,14 +56,14 @@ export const createLibraryHarness = async ({ adapters = createFakeAdapters(), sh
         subscribe: async (items, options = {}) => {
             app.publish(items, options);
             const feedId = await app.subscriptions.subscribeToUrl({ url: options.url ?? FEED_URL });
-            await app.refresh.waitForExtras();
+            await app.refresh.waitForPrefetch();
             return feedId;
         },
         /** Publishes the next version of a feed and refreshes it. */
         republish: async (items, options = {}) => {
             app.publish(items, options);
             await app.refresh.refreshFeed(app.getFeed(options.url).id);
-            await app.refresh.waitForExtras();
+            await app.refresh.waitForPrefetch();
         },
         /** Keeps requests to `url` waiting. Returns the function that answers them with a response. */
         holdResponse: (url = FEED_URL) => {

@@ -72,7 +72,7 @@ export const createSyncHarness = (serverOptions) => {
             waitUntilIdle: async () => {
                 await device.lifecycle.waitForScheduledWork();
                 await device.sync.waitUntilIdle();
-                await device.refresh.waitForExtras();
+                await device.refresh.waitForPrefetch();
             },
             restart: async () => {
                 device.launch();

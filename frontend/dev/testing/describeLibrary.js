@@ -1,4 +1,5 @@
-import { pickFields, SYNCED_FEED_FIELDS } from "../../src/services/sync/recordTypes";
+import { SYNCED_FEED_FIELDS } from "../../src/services/sync/recordTypes";
+import { pickFields } from "../../src/utils/recordFields";
 
 /** Returns the synced state of `library` without the ids that differ between devices, as one flat object. */
 export const describeLibrary = ({ categories, feeds, filters, items, queue }) => {

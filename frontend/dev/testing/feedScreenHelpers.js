@@ -22,7 +22,7 @@ export const renderWithFeeds = (feeds, { route, prepare } = {}) =>
                 await services.subscriptions.importFeeds([{ url, title, category }]);
                 if (fields) await services.subscriptions.updateFeed(services.library.feeds.getAll().at(-1).id, fields);
             }
-            await services.refresh.waitForExtras();
+            await services.refresh.waitForPrefetch();
             await prepare?.({ adapters, services });
         },
     });

@@ -28,7 +28,7 @@ export const createLifecycle = ({ adapters: { appState }, library, libraryLoader
     const runScheduledWork = () => {
         const tasks = participants.map((participant) => participant.runScheduledWork?.());
         refreshPromise = refresh.refreshDueFeeds().catch(() => {});
-        scheduledWorkPromise = Promise.allSettled([refreshPromise.then(refresh.waitForExtras), ...tasks]);
+        scheduledWorkPromise = Promise.allSettled([refreshPromise.then(refresh.waitForPrefetch), ...tasks]);
     };
 
     const resumeWork = async () => {

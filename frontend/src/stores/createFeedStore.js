@@ -1,18 +1,13 @@
 import { compareFeeds } from "../services/library/groupFeeds";
+import { findPartitionIndex } from "../utils/findPartitionIndex";
 import { createDerivedStore } from "./createDerivedStore";
 
 const hasSameSortKey = (first, second) =>
     first.title === second.title && first.favorite === second.favorite && first.sortIndex === second.sortIndex;
 
 const insertSorted = (sortedFeeds, feed) => {
-    let start = 0;
-    let end = sortedFeeds.length;
-    while (start < end) {
-        const middle = (start + end) >> 1;
-        if (compareFeeds(sortedFeeds[middle], feed) <= 0) start = middle + 1;
-        else end = middle;
-    }
-    sortedFeeds.splice(start, 0, feed);
+    const index = findPartitionIndex(sortedFeeds, (otherFeed) => compareFeeds(otherFeed, feed) <= 0);
+    sortedFeeds.splice(index, 0, feed);
 };
 
 /**

@@ -1,4 +1,5 @@
 import { DEFAULT_SETTINGS } from "../constants/settings";
+import { hasChangedFields } from "../utils/recordFields";
 import { createDerivedStore, createRevisionStore, filterChanges } from "./createDerivedStore";
 import { createFeedStore } from "./createFeedStore";
 import { createListeningStores } from "./createListeningStores";
@@ -6,10 +7,8 @@ import { createReadingListStore } from "./createReadingListStore";
 import { createSyncStore } from "./createSyncStore";
 import { createToastStore } from "./createToastStore";
 
-const createFieldChangeTest =
-    (fieldNames) =>
-    ({ previous, next }) =>
-        fieldNames.some((fieldName) => previous?.[fieldName] !== next?.[fieldName]);
+const filterFieldChanges = (table, fieldNames) =>
+    filterChanges(table, ({ previous, next }) => hasChangedFields(previous, next, fieldNames));
 
 /** Builds one Zustand store per concern. Loading a table emits no change, so `lifecycle.store` is a source of each. */
 export const createStores = (services) => {
@@ -33,13 +32,10 @@ export const createStores = (services) => {
         // Changes when an item joins or leaves a list, but not when one is read or saved.
         itemLists: createRevisionStore([
             lifecycle.store,
-            filterChanges(library.items, createFieldChangeTest(["key", "filterIds"])),
-            filterChanges(library.feeds, createFieldChangeTest(["isSubscribed", "muted", "categoryId"])),
+            filterFieldChanges(library.items, ["key", "filterIds"]),
+            filterFieldChanges(library.feeds, ["isSubscribed", "muted", "categoryId"]),
         ]),
-        savedList: createRevisionStore([
-            lifecycle.store,
-            filterChanges(library.items, createFieldChangeTest(["savedAt"])),
-        ]),
+        savedList: createRevisionStore([lifecycle.store, filterFieldChanges(library.items, ["savedAt"])]),
         ...createListeningStores(services),
         toast: createToastStore(),
         readingList: createReadingListStore(),

@@ -53,7 +53,7 @@ const interruptEveryWrite = async (runAction, checkLibrary) => {
         const initialWriteCount = writeFaults.getWriteCount();
         writeFaults.interruptAtWrite(writeNumber);
         await runAction(app).catch((error) => expect(error.code).toBe("write-failed"));
-        await app.refresh.waitForExtras();
+        await app.refresh.waitForPrefetch();
         const isComplete = writeFaults.getWriteCount() - initialWriteCount < writeNumber;
 
         writeFaults.clear();

@@ -17,7 +17,7 @@ export const createRefresh = (dependencies) => {
     const limitOverall = pLimit(MAX_CONCURRENT_FEED_COUNT);
     const limitPerHost = createKeyedLimit(MAX_CONCURRENT_FEED_COUNT_PER_HOST);
     const refreshesByFeedId = new Map();
-    let extrasPromise = Promise.resolve();
+    let prefetchPromise = Promise.resolve();
 
     /** Resolves to `{ newItemCount, error }` and never rejects, so that one feed cannot stop the others. */
     const fetchAndStoreFeed = async (feedId) => {
@@ -60,9 +60,9 @@ export const createRefresh = (dependencies) => {
     };
 
     /** Starts fetching missing icons and full articles. Write failures reach the user through `library.statusStore`. */
-    const fetchExtras = () => {
-        extrasPromise = Promise.allSettled([
-            extrasPromise,
+    const startPrefetch = () => {
+        prefetchPromise = Promise.allSettled([
+            prefetchPromise,
             feedIcons.fetchMissingIcons(),
             prefetcher.prefetchArticles(),
         ]).then(() => {});
@@ -73,7 +73,7 @@ export const createRefresh = (dependencies) => {
         await library.waitForItems();
         const results = await Promise.all(feeds.map(enqueueFeed));
         await library.flush();
-        fetchExtras();
+        startPrefetch();
         return {
             newItemCount: results.reduce((sum, result) => sum + result.newItemCount, 0),
             errors: results.map((result) => result.error).filter(Boolean),
@@ -108,7 +108,7 @@ export const createRefresh = (dependencies) => {
         refreshDueFeeds,
         refreshAutomaticFeeds,
         refreshFeed,
-        fetchExtras,
-        waitForExtras: () => extrasPromise,
+        startPrefetch,
+        waitForPrefetch: () => prefetchPromise,
     };
 };

@@ -67,7 +67,7 @@ export const createSubscriptions = (dependencies) => {
                 hasCredentials: Boolean(download.credentials),
             });
             await addFeed(feed, download);
-            refresh.fetchExtras();
+            refresh.startPrefetch();
             return feed.id;
         });
 

@@ -7,6 +7,10 @@ import { createWholeWordMatcher, normalizeForMatching } from "../search/matchTex
 import { parseField } from "./fieldRules";
 import { isFiltered } from "./records";
 
+/** Returns a string that is equal for two filters exactly when they are duplicates. */
+export const getFilterIdentity = ({ term, matchTitle, matchBody }) =>
+    `${matchTitle}/${matchBody}/${normalizeForMatching(term)}`;
+
 /** Keeps `filterIds` of every item equal to the ids of the keyword filters that match it, or null for none. */
 export const createFilters = ({ adapters: { random }, library, settings, textIndex }) => {
     const { feeds, filters, items } = library;
@@ -68,11 +72,8 @@ export const createFilters = ({ adapters: { random }, library, settings, textInd
 
     const addFilter = async ({ term: termText, matchTitle = true, matchBody = true }) => {
         const term = parseField("filterTerm", termText);
-        const isEqual = (filter) =>
-            normalizeForMatching(filter.term) === normalizeForMatching(term) &&
-            filter.matchTitle === matchTitle &&
-            filter.matchBody === matchBody;
-        if (filters.getAll().some(isEqual)) {
+        const identity = getFilterIdentity({ term, matchTitle, matchBody });
+        if (filters.getAll().map(getFilterIdentity).includes(identity)) {
             throw createAppError("duplicate-filter", `A filter for ${JSON.stringify(term)} exists`);
         }
         filters.put({ id: random.createUuid(), term, matchTitle, matchBody }, "user");

@@ -60,5 +60,5 @@ export const createItemLists = ({ library, duplicateIndex }) => {
         return isOldestFirst ? listedItems.reverse() : listedItems;
     };
 
-    return { getCategoryId, getScopeFeeds, listItems };
+    return { getScopeFeeds, listItems };
 };

@@ -33,7 +33,7 @@ export const createPlayback = (services) => {
     const getStartPositionSec = (item) => {
         if (isPartlyPlayed(item)) return item.playPositionSec;
         const introSkipSec = library.feeds.get(item.feedId)?.introSkipSec ?? 0;
-        // The skip must not swallow a trailer that is little longer than the intro.
+        // The skip must not cover most of a trailer that is little longer than the intro.
         return item.durationSec > 0 && introSkipSec >= item.durationSec - END_WINDOW_SEC ? 0 : introSkipSec;
     };
 

@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { hasChangedFields } from "../../utils/recordFields";
 
 /** Creates the state that the listening services share. Times are seconds in the episode's original timeline. */
 export const createPlaybackStore = () =>
@@ -34,5 +35,5 @@ export const isActiveStatus = (status) => status === "playing" || status === "bu
 export const watchFields = (store, fieldNames, listener) =>
     store.subscribe((state, previousState) => {
         // An earlier listener may have changed the store again, so `state` can be out of date.
-        if (fieldNames.some((name) => state[name] !== previousState[name])) listener(store.getState());
+        if (hasChangedFields(previousState, state, fieldNames)) listener(store.getState());
     });

@@ -1,4 +1,5 @@
 import { formatClockTime } from "../../utils/formatDuration";
+import { joinDetails } from "../../utils/joinText";
 import { getEpisodeTitle } from "./getEpisodeTitle";
 
 /** Returns what the lock screen and the car show. Android has only two lines, so `artist` holds the remaining time. */
@@ -8,7 +9,7 @@ export const getMetadata = (library, { itemKey, remainingSec }) => {
     const remainingText = remainingSec === null ? null : `${formatClockTime(remainingSec)} left`;
     return {
         title: getEpisodeTitle(item),
-        artist: [remainingText, showTitle].filter(Boolean).join(" · "),
+        artist: joinDetails(remainingText, showTitle),
         album: showTitle,
     };
 };

@@ -8,8 +8,8 @@ import { isEpisode } from "../library/records";
 import { sanitizeArticle } from "./sanitizeArticle";
 
 export const MAX_IMAGE_BYTES = 5 * 1024 * 1024;
-export const MAX_ARTICLE_IMAGE_BYTES = 20 * 1024 * 1024;
-export const MAX_ARTICLE_IMAGE_COUNT = 100;
+const MAX_ARTICLE_IMAGE_BYTES = 20 * 1024 * 1024;
+const MAX_ARTICLE_IMAGE_COUNT = 100;
 // Bounds the page's size when an article repeats a large image.
 const MAX_INLINED_LENGTH = 2 * MAX_ARTICLE_IMAGE_BYTES;
 const IMAGE_DIRECTORY = "images";
@@ -49,7 +49,7 @@ const getMarkerFileName = (item) => `${item.key}-${getFingerprint(item.fullFile 
  */
 export const createOfflineImages = ({ adapters, library, httpClient, connectivity, fullText, lifecycle }) => {
     const { fileStorage } = adapters;
-    const runExclusive = pLimit(1);
+    const runExclusively = pLimit(1);
     const fileNamesByItemKey = new Map();
     let indexPromise = null;
     // One time slice for all queued articles: requests that fail at once never reach the event loop.
@@ -111,8 +111,8 @@ export const createOfflineImages = ({ adapters, library, httpClient, connectivit
 
     // A failure leaves the item without its marker, so the next scheduled run tries again.
     const enqueueItem = (itemKey) => {
-        if (runExclusive.activeCount + runExclusive.pendingCount === 0) yieldIfDue = createYielder();
-        return runExclusive(() => storeItemImages(itemKey)).catch(() => {});
+        if (runExclusively.activeCount + runExclusively.pendingCount === 0) yieldIfDue = createYielder();
+        return runExclusively(() => storeItemImages(itemKey)).catch(() => {});
     };
 
     const deleteUnusedFiles = async () => {
@@ -122,7 +122,9 @@ export const createOfflineImages = ({ adapters, library, httpClient, connectivit
             if (library.items.get(itemKey)?.saved) continue;
             fileNamesByItemKey.delete(itemKey);
             // The marker sorts first, so that an interruption cannot leave it without its images.
-            const markersFirst = [...fileNames].sort((a, b) => b.endsWith(".complete") - a.endsWith(".complete"));
+            const markersFirst = [...fileNames].sort(
+                (first, second) => second.endsWith(".complete") - first.endsWith(".complete"),
+            );
             for (const fileName of markersFirst) await fileStorage.deleteFile(getPath(fileName));
         }
     };
@@ -130,7 +132,7 @@ export const createOfflineImages = ({ adapters, library, httpClient, connectivit
     /** Deletes the images of unsaved articles and fetches missing ones. Deletion waits until now so that Undo works offline. */
     const reconcileImages = async () => {
         await loadIndex();
-        await runExclusive(deleteUnusedFiles);
+        await runExclusively(deleteUnusedFiles);
         await Promise.all(
             library.items
                 .getAll()
@@ -174,5 +176,5 @@ export const createOfflineImages = ({ adapters, library, httpClient, connectivit
     });
     lifecycle.addParticipant({ runScheduledWork: reconcileImages });
 
-    return { loadImageResolver, copyImages, waitForPendingImages: () => runExclusive(() => {}) };
+    return { loadImageResolver, copyImages, waitForPendingImages: () => runExclusively(() => {}) };
 };

@@ -1,25 +1,25 @@
+import { pickFields } from "../../utils/recordFields";
 import { truncateText } from "../../utils/truncateText";
 import { getHostname } from "../feeds/feedUrl";
 import { MAX_FEED_TITLE_LENGTH } from "../library/fieldRules";
-import { createFeedRecord } from "../library/records";
-import { createFeedAbsorber } from "./createFeedAbsorber";
+import { createFeedRecord, NO_VALIDATORS } from "../library/records";
+import { createDuplicateFeedMerger } from "./createDuplicateFeedMerger";
 import {
     createRecordKey,
     getCurrentValue,
     isAlias,
     isSameValue,
     parseRecordKey,
-    pickFields,
     SYNCED_FEED_FIELDS,
 } from "./recordTypes";
 
-const NEVER_FETCHED = { etag: null, lastModified: null, lastFetchedAt: null, backoffUntil: null, retryAfter: null };
+const NEVER_FETCHED = { ...NO_VALIDATORS, lastFetchedAt: null, backoffUntil: null, retryAfter: null };
 
 /** Makes the library's feeds equal to the ledger's. */
 export const createFeedApplier = (dependencies) => {
     const { adapters, library, subscriptions, ledger, itemFinder, itemStateApplier } = dependencies;
     const { feeds, items } = library;
-    const { absorbFeed } = createFeedAbsorber(dependencies);
+    const { mergeDuplicateFeed } = createDuplicateFeedMerger(dependencies);
 
     const compareByRetention = (first, second) =>
         second.isSubscribed - first.isSubscribed ||
@@ -41,7 +41,7 @@ export const createFeedApplier = (dependencies) => {
             if (!feed || (isApplied && isSameValue(feed.syncAliases, syncAliases))) continue;
             const entry = ledger.getEntry(createRecordKey("feed", syncKey));
             const { url } = entry ? getCurrentValue(entry) : feed;
-            for (const duplicate of duplicates) await absorbFeed({ feed, duplicate, url }, yieldIfDue);
+            for (const duplicate of duplicates) await mergeDuplicateFeed({ feed, duplicate, url }, yieldIfDue);
             feeds.update(feed.id, { syncKey, syncAliases }, "sync");
             await itemStateApplier.applyFeedEntries(syncKey, yieldIfDue);
         }

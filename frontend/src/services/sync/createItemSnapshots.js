@@ -1,9 +1,10 @@
+import { pickFields } from "../../utils/recordFields";
 import { summarizeHtml } from "../content/summarizeHtml";
 import { createStoredItemFinder } from "../feeds/matchStoredItems";
 import { createFeedRecord, createItemRecord } from "../library/records";
 import { normalizeForMatching } from "../search/matchText";
 import { serializeArticle } from "../storage/createArticleFiles";
-import { createRecordKey, ITEM_TYPES, parseRecordKey, pickFields } from "./recordTypes";
+import { createRecordKey, ITEM_TYPES, parseRecordKey } from "./recordTypes";
 
 const ITEM_FIELDS = [
     "title",
@@ -20,7 +21,7 @@ const SOURCE_FIELDS = ["url", "title", "kind", "subscribedAt", "isSubscribed"];
 
 /**
  * A snapshot is `{ item, source, excerpt?, fullText? }`: what a device needs to show an item that it has not fetched.
- * It travels inside the payload of a type that has `keepsItem`, and is never stored in the ledger.
+ * It is sent inside the payload of a type that has `keepsItem`, and is never stored in the ledger.
  */
 export const createItemSnapshots = ({ adapters: { random }, library, filters, ledger, itemFinder }) => {
     const { articleFiles, feeds, items } = library;

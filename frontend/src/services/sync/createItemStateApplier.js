@@ -1,4 +1,5 @@
-import { createRecordKey, ITEM_TYPE_NAMES, ITEM_TYPES, parseRecordKey, pickFields } from "./recordTypes";
+import { pickFields } from "../../utils/recordFields";
+import { createRecordKey, ITEM_TYPE_NAMES, ITEM_TYPES, parseRecordKey } from "./recordTypes";
 
 /** Keeps the read, saved, position and queue state of items equal to the ledger, also for items fetched later. */
 export const createItemStateApplier = ({ library: { feeds, items, queue }, duplicateIndex, ledger, itemFinder }) => {

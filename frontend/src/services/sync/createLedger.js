@@ -1,6 +1,7 @@
 import { createYielder } from "../../utils/createYielder";
 import { getFingerprint } from "../../utils/getFingerprint";
-import { createRecordKey, getExpiresAt, isAlias, isSameValue, parseRecordKey, pickFields } from "./recordTypes";
+import { pickFields } from "../../utils/recordFields";
+import { createRecordKey, getExpiresAt, isAlias, isSameValue, parseRecordKey } from "./recordTypes";
 
 const COLLECTION_PARTITION_ID = "collections";
 // A flush serializes its chunks in one task, so an edit of many entries flushes at this interval.

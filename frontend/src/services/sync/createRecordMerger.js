@@ -2,7 +2,7 @@ import { COLLECTION_TYPES, createRecordKey, getCurrentValue, isAlias, parseRecor
 
 /**
  * Merges records in the ledger: two versions of one record, and two records that describe the same thing.
- * The record with the higher id becomes an alias for good, and a later edit of it counts as an edit of the lower one.
+ * The record with the higher id becomes a permanent alias, and a later edit of it counts as an edit of the lower one.
  */
 export const createRecordMerger = ({ ledger }) => {
     /** Replaces `version` by an alias of `targetId`. The stamp is the lowest that wins, so every device picks it. */

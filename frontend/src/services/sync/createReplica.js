@@ -1,4 +1,5 @@
 import { createYielder } from "../../utils/createYielder";
+import { pickFields } from "../../utils/recordFields";
 import { createFeedApplier } from "./createFeedApplier";
 import { createItemFinder } from "./createItemFinder";
 import { createItemSnapshots } from "./createItemSnapshots";
@@ -6,10 +7,10 @@ import { createItemStateApplier } from "./createItemStateApplier";
 import { createLedger } from "./createLedger";
 import { createRecordMerger } from "./createRecordMerger";
 import { recordLibraryChanges } from "./recordLibraryChanges";
-import { COLLECTION_TYPES, isAlias, parseRecordKey, pickFields } from "./recordTypes";
+import { COLLECTION_TYPES, isAlias, parseRecordKey } from "./recordTypes";
 import { restoreCollectionEntries, restoreItemEntries } from "./restoreMissingEntries";
 
-/** This device's copy of the data set: the ledger, and the parts that keep it and the library in step. */
+/** This device's copy of the data set: the ledger, and the parts that keep it and the library consistent. */
 export const createReplica = (services) => {
     const { library, settings, filters, feedRemover } = services;
     const parts = { ...services, ledger: createLedger(services), itemFinder: createItemFinder(services) };

@@ -1,3 +1,4 @@
+import { hasChangedFields, pickFields } from "../../utils/recordFields";
 import {
     COLLECTION_TYPES,
     createRecordKey,
@@ -5,10 +6,7 @@ import {
     isAlias,
     ITEM_TYPE_NAMES,
     ITEM_TYPES,
-    pickFields,
 } from "./recordTypes";
-
-const hasChanged = (previous, next, fieldNames) => fieldNames.some((name) => previous?.[name] !== next?.[name]);
 
 /** Records each user edit of the library in `ledger`, in the same synchronous step. */
 export const recordLibraryChanges = ({ library: { categories, feeds, filters, items, queue }, ledger }) => {
@@ -17,7 +15,7 @@ export const recordLibraryChanges = ({ library: { categories, feeds, filters, it
     const recordCollection = (type, table, idField) =>
         table.subscribe(({ previous, next, origin }) => {
             const { fieldNames } = COLLECTION_TYPES[type];
-            if (origin !== "user" || !hasChanged(previous, next, fieldNames)) return;
+            if (origin !== "user" || !hasChangedFields(previous, next, fieldNames)) return;
             const key = createRecordKey(type, (next ?? previous)[idField]);
             ledger.recordUserEdit(key, next ? pickFields(next, fieldNames) : null);
         });
@@ -48,7 +46,7 @@ export const recordLibraryChanges = ({ library: { categories, feeds, filters, it
         if (origin !== "user") return;
         for (const type of ITEM_TYPE_NAMES) {
             const { fieldNames, getValue } = ITEM_TYPES[type];
-            if (hasChanged(previous, next, fieldNames)) {
+            if (hasChangedFields(previous, next, fieldNames)) {
                 ledger.recordUserEdit(getItemRecordKey(type, next), getValue(next));
             }
         }

@@ -1,4 +1,5 @@
 import { normalizeFeedUrl } from "../feeds/feedUrl";
+import { getFilterIdentity } from "../library/createFilters";
 import { isEpisode } from "../library/records";
 import { normalizeForMatching } from "../search/matchText";
 
@@ -26,10 +27,6 @@ export const SYNCED_FEED_FIELDS = [
     "isSubscribed",
 ];
 
-/** Returns the fields of `record` that `fieldNames` lists and that are defined. */
-export const pickFields = (record, fieldNames) =>
-    Object.fromEntries(fieldNames.filter((name) => record[name] !== undefined).map((name) => [name, record[name]]));
-
 export const isFeedSource = (value) => /^https?:\/\//.test(value.url) && typeof value.title === "string";
 
 /**
@@ -45,7 +42,7 @@ export const COLLECTION_TYPES = {
     filter: {
         fieldNames: ["term", "matchTitle", "matchBody"],
         isValid: (value) => typeof value.term === "string",
-        getIdentity: (value) => `${value.matchTitle}/${value.matchBody}/${normalizeForMatching(value.term)}`,
+        getIdentity: getFilterIdentity,
     },
     // A deleted feed is not a null value: it keeps its fields, with `isSubscribed` false.
     feed: {

@@ -1,4 +1,5 @@
-import { COLLECTION_TYPES, createRecordKey, ITEM_TYPES, pickFields } from "./recordTypes";
+import { pickFields } from "../../utils/recordFields";
+import { COLLECTION_TYPES, createRecordKey, ITEM_TYPES } from "./recordTypes";
 
 // These functions rebuild the entries of a ledger chunk that could not be read. The time of the lost edit is unknown,
 // so an entry gets the earliest time at which it can have been made, and never replaces a later edit on another device.

@@ -62,7 +62,7 @@ describe("after a refresh", () => {
         app.publish(buildTitles(9).map((title) => buildExcerpt(title)));
         app.publish([buildExcerpt("Other", { publishedAt: 1000 })], { url: OTHER_FEED_URL });
         await app.subscriptions.importFeeds([{ url: "kiln.example/feed.xml" }, { url: OTHER_FEED_URL }]);
-        await app.refresh.waitForExtras();
+        await app.refresh.waitForPrefetch();
         const untriedItems = app.library.items.getAll().filter((item) => item.fullTextState === "none");
         expect([untriedItems.length, app.getItem("Other").fullTextState]).toEqual([7, "done"]);
     });

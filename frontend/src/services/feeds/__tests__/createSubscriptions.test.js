@@ -12,7 +12,7 @@ beforeEach(async () => {
 
 const addFeed = async (text, login) => {
     const feedId = await app.subscriptions.subscribe((await app.subscriptions.previewFeed(text, login)).download);
-    await app.refresh.waitForExtras();
+    await app.refresh.waitForPrefetch();
     return feedId;
 };
 

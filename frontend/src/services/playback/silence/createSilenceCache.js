@@ -17,6 +17,10 @@ const getAudioPath = (entryName) => `${DIRECTORY}/${entryName}.m4a`;
 // The processor writes this file last, so an entry is complete only when it exists.
 const getCutListPath = (entryName) => `${DIRECTORY}/${entryName}.json`;
 
+const throwIfAborted = (signal) => {
+    if (signal.aborted) throw createAppError("cancelled", "Silence removal was cancelled");
+};
+
 /** Produces and keeps episodes without silence, for players that cannot remove it from a stream. */
 export const createSilenceCache = ({ adapters, library, downloads, streamResolver, playbackStore }) => {
     const { cacheStorage, downloader, silenceProcessor, random } = adapters;
@@ -58,7 +62,7 @@ export const createSilenceCache = ({ adapters, library, downloads, streamResolve
     };
 
     const processFile = async (sourceUri, entryName, thresholdDbfs, signal) => {
-        if (signal.aborted) throw createAppError("cancelled", "Silence removal was cancelled");
+        throwIfAborted(signal);
         const jobId = random.createUuid();
         const cancelJob = () => silenceProcessor.cancelProcessing(jobId);
         signal.addEventListener("abort", cancelJob);
@@ -102,7 +106,7 @@ export const createSilenceCache = ({ adapters, library, downloads, streamResolve
     const prepareSource = ({ item, thresholdDbfs, stream, signal }) =>
         runExclusively(async () => {
             const entryName = getEntryName(item, thresholdDbfs);
-            if (signal.aborted) throw createAppError("cancelled", "Silence removal was cancelled");
+            throwIfAborted(signal);
             if (!(await findSource(item, thresholdDbfs))) {
                 const downloadUri = downloads.getFileUri(item.key);
                 if (downloadUri) await processFile(downloadUri, entryName, thresholdDbfs, signal);

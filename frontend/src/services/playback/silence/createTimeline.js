@@ -1,14 +1,7 @@
+import { findPartitionIndex } from "../../../utils/findPartitionIndex";
+
 /** Returns the last of `cuts` whose `field` is at most `seconds`, or undefined. `cuts` ascend in `field`. */
-const findLastCut = (cuts, field, seconds) => {
-    let lowIndex = 0;
-    let highIndex = cuts.length;
-    while (lowIndex < highIndex) {
-        const middleIndex = (lowIndex + highIndex) >> 1;
-        if (cuts[middleIndex][field] <= seconds) lowIndex = middleIndex + 1;
-        else highIndex = middleIndex;
-    }
-    return cuts[lowIndex - 1];
-};
+const findLastCut = (cuts, field, seconds) => cuts[findPartitionIndex(cuts, (cut) => cut[field] <= seconds) - 1];
 
 /** Maps positions between an episode and its file without silence, given the cut list of the silence core. */
 export const createTimeline = ({ sourceDurationSec, outputDurationSec, cuts: sourceCuts }) => {

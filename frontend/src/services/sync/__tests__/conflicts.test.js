@@ -1,11 +1,10 @@
+import { HOUR_MS, MINUTE_MS } from "../../../../dev/fixtures/durations.js";
 import { describeLibrary } from "../../../../dev/testing/describeLibrary";
 import {
     createPairedDevices,
     createUnpairedDevices,
-    HOUR_MS,
     installFakeTimers,
     listRecords,
-    MINUTE_MS,
     NEWS_URL,
     renameFeed,
     saveItem,

@@ -1,9 +1,10 @@
 import * as fc from "fast-check";
+import { HOUR_MS, MINUTE_MS } from "../../../../dev/fixtures/durations.js";
 
 import { createSyncHarness } from "../../../../dev/testing/createSyncHarness";
 import { describeLibrary } from "../../../../dev/testing/describeLibrary";
 import { createEditLog } from "./editLog";
-import { HOUR_MS, installFakeTimers, MINUTE_MS, NEWS_URL, SHOW_URL } from "./setUpDevices";
+import { installFakeTimers, NEWS_URL, SHOW_URL } from "./setUpDevices";
 
 installFakeTimers();
 

@@ -1,13 +1,6 @@
+import { MINUTE_MS } from "../../../../dev/fixtures/durations.js";
 import { describeLibrary } from "../../../../dev/testing/describeLibrary";
-import {
-    createPairedDevices,
-    installFakeTimers,
-    MINUTE_MS,
-    NEWS_URL,
-    renameFeed,
-    saveItem,
-    SHOW_URL,
-} from "./setUpDevices";
+import { createPairedDevices, installFakeTimers, NEWS_URL, renameFeed, saveItem, SHOW_URL } from "./setUpDevices";
 
 installFakeTimers();
 

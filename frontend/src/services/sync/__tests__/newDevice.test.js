@@ -1,9 +1,9 @@
 import { buildParagraphs } from "../../../../dev/fixtures/buildPages";
+import { MINUTE_MS } from "../../../../dev/fixtures/durations.js";
 import {
     createPairedDevices,
     createUnpairedDevices,
     installFakeTimers,
-    MINUTE_MS,
     NEWS_URL,
     renameFeed,
     saveItem,

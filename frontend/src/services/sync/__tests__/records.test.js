@@ -1,10 +1,9 @@
+import { HOUR_MS, MINUTE_MS } from "../../../../dev/fixtures/durations.js";
 import {
     createPairedDevices,
     createUnpairedDevices,
-    HOUR_MS,
     installFakeTimers,
     listRecords,
-    MINUTE_MS,
     NEWS_URL,
     renameFeed,
     saveItem,

@@ -1,10 +1,9 @@
+import { HOUR_MS, MINUTE_MS } from "../../../../dev/fixtures/durations.js";
 import { describeLibrary } from "../../../../dev/testing/describeLibrary";
 import {
     createPairedDevices,
     createUnpairedDevices,
-    HOUR_MS,
     installFakeTimers,
-    MINUTE_MS,
     NEWS_URL,
     renameFeed,
     saveItem,

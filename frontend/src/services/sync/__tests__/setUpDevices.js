@@ -1,9 +1,8 @@
+import { MINUTE_MS } from "../../../../dev/fixtures/durations.js";
 import { createSyncHarness } from "../../../../dev/testing/createSyncHarness";
 
 export const NEWS_URL = "https://news.example/feed";
 export const SHOW_URL = "https://show.example/feed";
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
 
 /** Scheduled runs and retries then start only when a test advances the timers. */
 export const installFakeTimers = () => {

@@ -2,7 +2,7 @@ import { createStoredItemFinder } from "../feeds/matchStoredItems";
 import { canSendCredentials } from "../network/createHttpClient";
 
 /** Moves everything that the device holds for one feed into another, when sync has merged their records. */
-export const createFeedAbsorber = (dependencies) => {
+export const createDuplicateFeedMerger = (dependencies) => {
     const { library, credentials, feedRemover, downloads, playback, offlineImages } = dependencies;
     const { itemSnapshots, itemStateApplier } = dependencies;
     const { feeds, items, queue } = library;
@@ -29,7 +29,7 @@ export const createFeedAbsorber = (dependencies) => {
     };
 
     /** Merges `duplicate` into `feed`, whose URL will be `url`. After an interruption it can run again. */
-    const absorbFeed = async ({ feed, duplicate, url }, yieldIfDue) => {
+    const mergeDuplicateFeed = async ({ feed, duplicate, url }, yieldIfDue) => {
         await copyCredentials(feeds.get(feed.id), duplicate, url);
         await library.withFeedLock(duplicate.id, async () => {
             const duplicateItems = items.getPartition(duplicate.id);
@@ -49,5 +49,5 @@ export const createFeedAbsorber = (dependencies) => {
         feeds.remove(duplicate.id, "sync");
     };
 
-    return { absorbFeed };
+    return { mergeDuplicateFeed };
 };
