@@ -43,7 +43,7 @@ const createFakeClipboard = () => {
 const createFakeDocumentPicker = () => {
     let file = null;
     return {
-        /** Sets what the user picks: `{ name, bytes }`, or null for a cancelled picker. */
+        /** Sets what the user picks: `{ name, bytes }`, or null for a canceled picker. */
         setFile: (nextFile) => {
             file = nextFile;
         },

@@ -1,4 +1,4 @@
-// Mirrors backend/app/limits.py and errors.py. The contract suite in backend/tests/contract keeps the two in step.
+// Mirrors backend/app/limits.py and errors.py. The contract suite in backend/tests/contract keeps the two consistent.
 export const MEBIBYTE = 1024 * 1024;
 export const MAX_RECORD_COUNT = 1000;
 export const MAX_BODY_BYTES = 8 * MEBIBYTE;

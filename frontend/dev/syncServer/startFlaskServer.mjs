@@ -5,7 +5,7 @@ import { createInterface } from "node:readline";
 
 /**
  * Starts the real server on an ephemeral loopback port, with a throwaway database that stop() drops.
- * `environment` overrides the server's variables; the rate limits are out of reach unless it sets them.
+ * `environment` overrides the server's variables; the rate limits are effectively off unless it sets them.
  * Bundled callers must pass `backendDirectory`.
  * @returns {Promise<{ url: string, databaseUrl: string, stop: () => Promise<void> }>}
  */

@@ -13,7 +13,7 @@ const DURATION_SEC = 100;
 const [FIRST_URL, SECOND_URL] = ["https://media.example/1.mp3", "https://media.example/2.mp3"];
 const METADATA = { title: "Episode", artist: "Show", album: "Show" };
 
-// A driver gives a player and stands in for the device beneath it.
+// A driver provides a player and simulates its device.
 const createFakeDriver = () => {
     const { player, addAudio } = createFakeAdapters();
     for (const url of [FIRST_URL, SECOND_URL]) addAudio(url, { durationSec: DURATION_SEC });

@@ -22,7 +22,7 @@ const markDecorations = (article) => {
     for (const image of decorations) image.isRemoved = true;
 };
 
-/** Marks figures whose caption is a linked request, such as an advert for a subscription. */
+/** Marks figures whose caption is a linked request, such as an ad for a subscription. */
 const markAdverts = (article) => {
     const isAppeal = (node) =>
         isCaptionNode(node) &&

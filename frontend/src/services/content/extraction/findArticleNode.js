@@ -132,7 +132,7 @@ const expandToAncestor = (node) => {
     return best;
 };
 
-/** Hints the outermost element that a heading such as "Comments" or "Related stories" opens. */
+/** Marks as unrelated the outermost element that a heading such as "Comments" or "Related stories" opens. */
 const markTrailerSections = (nodes) => {
     for (const heading of nodes) {
         if (!HEADING_TAGS.has(heading.name) || heading.textLength > MAX_TRAILER_HEADING_LENGTH) continue;

@@ -7,7 +7,7 @@ export const Hint = {
     BODY: "body",
     // The caption of an image.
     CAPTION: "caption",
-    // Small controls and metadata around the article. The same words also appear on layout wrappers, so long prose overrides this hint.
+    // Small controls and metadata. The same words also appear on layout wrappers, so long prose overrides this hint.
     PERIPHERAL: "peripheral",
     // Never part of the article, however much prose it holds.
     UNRELATED: "unrelated",

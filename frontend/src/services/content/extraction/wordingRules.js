@@ -86,7 +86,7 @@ export const PAYWALL_PATTERN = createPattern([
     "(?:exclusivo|solo) para (?:suscriptores|assinantes)|riservato agli abbonati",
 ]);
 
-/** Consent requests and browser checks that stand in for the page. */
+/** Consent requests and browser checks that replace the page. */
 export const INTERSTITIAL_PATTERN = createPattern([
     "(?:we|our partners|this (?:web)?site) (?:also )?uses? cookies|(?:accept|reject) (?:all|cookies)",
     "value your privacy",

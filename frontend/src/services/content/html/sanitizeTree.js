@@ -78,7 +78,7 @@ const findNoscriptImage = (siblings, index, step) => {
     return sibling?.name === "noscript" ? findElements(sibling, isImage)[0] : undefined;
 };
 
-/** Returns whether the image at `index` is a lazy loader's stand-in for an image in the <noscript> beside it. */
+/** Returns whether the image at `index` is a lazy loader's placeholder for an image in the <noscript> beside it. */
 const hasNoscriptTwin = (siblings, index, { baseUrl }) => {
     const image = siblings[index];
     const getUrl = (element) => inspectImage(element, null, baseUrl).url;

@@ -26,7 +26,7 @@ const createLibrary = async (items) => {
     const getItem = (index) => services.library.items.get(itemKeys[index]);
     const isIdle = () => itemKeys.every((_, index) => getItem(index)?.fullTextState !== "pending");
 
-    /** Opens the Reader with a stand-in for the page, which holds each shown article's HTML by index. */
+    /** Opens the Reader with a fake page, which holds each shown article's HTML by index. */
     const openReader = async (listIndex = 0) => {
         const session = createReadingSession(services, { itemKey: itemKeys[listIndex], listItemKeys: itemKeys });
         const page = new Map();
