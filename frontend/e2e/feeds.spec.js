@@ -103,7 +103,7 @@ test("a deleted feed stays deleted after a restart", async ({ app, page, site })
     await getButton(page, "Delete").click();
 
     await expect(getButton(page, "All Unread, 4 unread")).toBeVisible();
-    await app.reload();
+    await app.open("/");
     await expect(getButton(page, "Almanac, 4 unread")).toBeVisible();
     await expect(page.getByRole("button", { name: "Gazette" })).toBeHidden();
 });
