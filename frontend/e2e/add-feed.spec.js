@@ -1,5 +1,6 @@
 import { buildHomePage } from "../dev/fixtures/buildPages.js";
-import { buildStoryFeed, findFeed, getButton, pickOption } from "./support/feedActions.js";
+import { getButton } from "./support/controls.js";
+import { buildStoryFeed, findFeed, pickOption } from "./support/feedActions.js";
 import { expect, test } from "./support/test.js";
 
 const HOME_URL = "https://gazette.example/";

@@ -1,11 +1,5 @@
-import {
-    getButton,
-    getPlaybackState,
-    openEpisode,
-    openPlayer,
-    selectInSheet,
-    subscribeToShow,
-} from "./support/listening.js";
+import { getButton, selectInSheet } from "./support/controls.js";
+import { getPlaybackState, openEpisode, openPlayer, subscribeToShow } from "./support/listening.js";
 import { expect, test } from "./support/test.js";
 
 const CHAPTERS_URL = "https://workshop.example/chapters.json";

@@ -1,6 +1,7 @@
 // A browser delivers no custom scheme, so each flow opens the route that the phone's handler resolves the link to.
 import { resolveSystemLink } from "../src/utils/resolveSystemLink.js";
-import { buildStoryFeed, getButton, getField } from "./support/feedActions.js";
+import { getButton, getField } from "./support/controls.js";
+import { buildStoryFeed } from "./support/feedActions.js";
 import { expect, test } from "./support/test.js";
 
 const FEED_URL = "https://gazette.example/feed.xml";

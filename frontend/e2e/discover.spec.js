@@ -1,4 +1,5 @@
-import { buildStoryFeed, getButton } from "./support/feedActions.js";
+import { getButton } from "./support/controls.js";
+import { buildStoryFeed } from "./support/feedActions.js";
 import { expect, test } from "./support/test.js";
 
 // The fixture site answers for this directory entry.

@@ -1,11 +1,5 @@
-import {
-    getButton,
-    getPlaybackState,
-    openEpisode,
-    selectEpisodeAction,
-    selectInSheet,
-    subscribeToShow,
-} from "./support/listening.js";
+import { getButton, selectInSheet } from "./support/controls.js";
+import { getPlaybackState, openEpisode, selectEpisodeAction, subscribeToShow } from "./support/listening.js";
 import { expect, test } from "./support/test.js";
 
 const AUDIO = { durationSec: 30 };

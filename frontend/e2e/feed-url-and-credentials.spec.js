@@ -1,5 +1,6 @@
 import { buildHomePage } from "../dev/fixtures/buildPages.js";
-import { buildStoryFeed, enterLogin, findFeed, getButton, getField, openFeedEditor } from "./support/feedActions.js";
+import { getButton, getField } from "./support/controls.js";
+import { buildStoryFeed, enterLogin, findFeed, openFeedEditor } from "./support/feedActions.js";
 import { expect, test } from "./support/test.js";
 
 const FEED_URL = "https://members.example/feed.xml";

@@ -1,5 +1,6 @@
 import { buildBulkFeed, getBulkFeedUrl } from "../dev/fixtures/bulkFeeds.js";
-import { buildStoryFeed, getButton, getField, openFeedEditor, pickOption } from "./support/feedActions.js";
+import { getButton, getField } from "./support/controls.js";
+import { buildStoryFeed, openFeedEditor, pickOption } from "./support/feedActions.js";
 import { expect, test } from "./support/test.js";
 
 const GAZETTE_URL = "https://gazette.example/feed.xml";

@@ -1,5 +1,5 @@
 import { buildArticlePage, buildParagraphs } from "../dev/fixtures/buildPages.js";
-import { getButton } from "./support/feedActions.js";
+import { getButton } from "./support/controls.js";
 import { getRowTitles, subscribeToItems } from "./support/itemRows.js";
 import { getArticleUrl, getReaderFrame, openFromList, subscribeToJournal } from "./support/reader.js";
 import { addFilter } from "./support/settings.js";

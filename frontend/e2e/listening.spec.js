@@ -1,13 +1,12 @@
 import { TEST_PODCAST_URL } from "../dev/fixtures/testEpisodes.js";
+import { getButton, selectInSheet } from "./support/controls.js";
 import {
-    getButton,
     getEpisodeRow,
     getMiniPlayer,
     getPlaybackState,
     openEpisode,
     openPlayer,
     openShow,
-    selectInSheet,
     subscribeToShow,
 } from "./support/listening.js";
 import { expect, test } from "./support/test.js";

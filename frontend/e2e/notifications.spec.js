@@ -1,4 +1,5 @@
-import { buildStoryFeed, getButton, openFeedEditor } from "./support/feedActions.js";
+import { getButton } from "./support/controls.js";
+import { buildStoryFeed, openFeedEditor } from "./support/feedActions.js";
 import { expect, test } from "./support/test.js";
 
 const FEED_URL = "https://gazette.example/feed.xml";

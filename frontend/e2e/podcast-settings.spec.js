@@ -1,12 +1,6 @@
 import { TEST_PODCAST_URL } from "../dev/fixtures/testEpisodes.js";
-import {
-    getButton,
-    getPlaybackState,
-    openPlayer,
-    openShow,
-    selectInSheet,
-    subscribeToShow,
-} from "./support/listening.js";
+import { getButton, selectInSheet } from "./support/controls.js";
+import { getPlaybackState, openPlayer, openShow, subscribeToShow } from "./support/listening.js";
 import { expect, test } from "./support/test.js";
 
 test("speed, Silence Removal and intro skip apply to their podcast only", async ({ app, page, site }) => {

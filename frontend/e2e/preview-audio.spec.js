@@ -13,9 +13,9 @@ const subscribeToEpisode = async (app, site, audioRoute) => {
     return app.evaluate(({ services }) => services.library.items.getAll()[0].key);
 };
 
-const play = (app, itemKey) => app.evaluate(({ services }, key) => services.playback.play(key), itemKey);
+const playEpisode = (app, itemKey) => app.evaluate(({ services }, key) => services.playback.play(key), itemKey);
 
-const pollField = (app, name) =>
+const expectPlaybackField = (app, name) =>
     expect.poll(() => app.evaluate(({ services }, field) => services.playback.store.getState()[field], name), {
         timeout: 40_000,
     });
@@ -25,21 +25,21 @@ const getErrorCode = ({ services }) => services.playback.store.getState().error?
 test("the real core shortens 5 s pauses, and time saved increases", async ({ app, site }) => {
     const itemKey = await subscribeToEpisode(app, site, { audio: { durationSec: 60, pauseSec: 5 } });
     await app.evaluate(({ services }) => services.playback.setSilenceRemoval(true));
-    await play(app, itemKey);
-    await pollField(app, "silenceStatus").toBe("active");
-    await pollField(app, "timeSavedSec").toBeGreaterThan(9);
-    await pollField(app, "durationSec").toBeCloseTo(60, 1);
+    await playEpisode(app, itemKey);
+    await expectPlaybackField(app, "silenceStatus").toBe("active");
+    await expectPlaybackField(app, "timeSavedSec").toBeGreaterThan(9);
+    await expectPlaybackField(app, "durationSec").toBeCloseTo(60, 1);
 });
 
 test("an episode plays to its end and is marked played", async ({ app, site }) => {
     const itemKey = await subscribeToEpisode(app, site, { audio: { durationSec: 2 } });
-    await play(app, itemKey);
-    await pollField(app, "status").toBe("idle");
+    await playEpisode(app, itemKey);
+    await expectPlaybackField(app, "status").toBe("idle");
     expect(await app.evaluate(({ services }, key) => services.library.items.get(key).read, itemKey)).toBe(true);
 });
 
 test("an undecodable file gives its own error", async ({ app, site }) => {
-    await play(app, await subscribeToEpisode(app, site, { body: "noise", contentType: "audio/wav" }));
+    await playEpisode(app, await subscribeToEpisode(app, site, { body: "noise", contentType: "audio/wav" }));
     await expect.poll(() => app.evaluate(getErrorCode)).toBe("playback-unsupported");
 });
 
@@ -55,7 +55,7 @@ test("an interrupted download resumes with a Range request, and plays offline", 
     await expect.poll(getStatus).toBe("done");
     expect(site.getRequests(AUDIO_URL).at(-1).headers.range).toMatch(/^bytes=[1-9]\d*-$/);
     await app.goOffline();
-    await play(app, itemKey);
-    await pollField(app, "positionSec").toBeGreaterThan(1);
-    await pollField(app, "durationSec").toBeCloseTo(30, 1);
+    await playEpisode(app, itemKey);
+    await expectPlaybackField(app, "positionSec").toBeGreaterThan(1);
+    await expectPlaybackField(app, "durationSec").toBeCloseTo(30, 1);
 });

@@ -1,9 +1,10 @@
 import { buildRssFeed } from "../dev/fixtures/buildFeeds.js";
 import { buildArticlePage, buildHomePage, buildParagraphs } from "../dev/fixtures/buildPages.js";
 import { startFlaskServer } from "../dev/syncServer/startFlaskServer.mjs";
-import { findFeed, selectTab } from "./support/feedActions.js";
+import { getButton, selectTab } from "./support/controls.js";
+import { findFeed } from "./support/feedActions.js";
 import { getRow } from "./support/itemRows.js";
-import { getButton, getEpisodeRow, getPlaybackState } from "./support/listening.js";
+import { getEpisodeRow, getPlaybackState } from "./support/listening.js";
 import { getReaderFrame, scrollToArticle } from "./support/reader.js";
 import { pairDevices, syncNow } from "./support/sync.js";
 import { expect, test } from "./support/test.js";

@@ -1,11 +1,5 @@
-import {
-    getButton,
-    getMiniPlayer,
-    openPlayer,
-    openShow,
-    selectEpisodeAction,
-    subscribeToShow,
-} from "./support/listening.js";
+import { getButton } from "./support/controls.js";
+import { getMiniPlayer, openPlayer, openShow, selectEpisodeAction, subscribeToShow } from "./support/listening.js";
 import { expect, test } from "./support/test.js";
 
 const TITLES = ["Planes", "Chisels", "Saws"];

@@ -1,20 +1,21 @@
 import { buildParagraphs } from "../dev/fixtures/buildPages.js";
+import { HOUR_MS } from "../dev/fixtures/durations.js";
 import { getTestEpisode } from "../dev/fixtures/testEpisodes.js";
 import { getRow, getRowTitles, subscribeToItems, swipeRow } from "./support/itemRows.js";
 import { expect, test } from "./support/test.js";
 
 /** Subscribes to a publication and a podcast, and returns the route of the publication's list. */
 const subscribeToFeeds = async ({ app, site }) => {
-    const dateItems = (firstHour, items) =>
+    const addDates = (firstHour, items) =>
         items.map((item, index) => ({
             id: item.title,
-            publishedAt: Date.now() - (firstHour + index) * 3_600_000,
+            publishedAt: Date.now() - (firstHour + index) * HOUR_MS,
             ...item,
         }));
-    const episodes = dateItems(5, [
+    const episodes = addDates(5, [
         { title: "Night shift", html: "<p>A visit to a lighthouse.</p>", audio: getTestEpisode() },
     ]);
-    const articles = dateItems(1, [
+    const articles = addDates(1, [
         { title: "Lighthouse for sale", html: "<p>Sea views.</p>" },
         { title: "A long walk", html: `${buildParagraphs(6)}<p>It ended at the old lighthouse on the cape.</p>` },
         { title: "Learning C++ (slowly)", html: "<p>Pointers first.</p>" },

@@ -1,7 +1,8 @@
 import { readFile } from "node:fs/promises";
 
 import { buildOpml } from "../dev/fixtures/buildOpml.js";
-import { buildStoryFeed, getButton } from "./support/feedActions.js";
+import { getButton } from "./support/controls.js";
+import { buildStoryFeed } from "./support/feedActions.js";
 import { addFilter, importOpmlFile } from "./support/settings.js";
 import { expect, test } from "./support/test.js";
 

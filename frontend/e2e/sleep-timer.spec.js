@@ -1,12 +1,5 @@
-import {
-    getButton,
-    getPlaybackState,
-    openPlayer,
-    openShow,
-    selectEpisodeAction,
-    selectInSheet,
-    subscribeToShow,
-} from "./support/listening.js";
+import { getButton, selectInSheet } from "./support/controls.js";
+import { getPlaybackState, openPlayer, openShow, selectEpisodeAction, subscribeToShow } from "./support/listening.js";
 import { expect, test } from "./support/test.js";
 
 test.beforeEach(async ({ app, page, site }) => {

@@ -1,8 +1,9 @@
 import { execFileSync } from "node:child_process";
 
 import { startFlaskServer } from "../dev/syncServer/startFlaskServer.mjs";
+import { getButton } from "./support/controls.js";
 import { buildStories, getFeedRoute, getReadTitles, getRow, subscribeToItems, swipeRow } from "./support/itemRows.js";
-import { getButton, getEpisodeRow, openShow, SHOW_TITLE, subscribeToShow } from "./support/listening.js";
+import { getEpisodeRow, openShow, SHOW_TITLE, subscribeToShow } from "./support/listening.js";
 import { openSyncSettings, pairDevices, syncNow } from "./support/sync.js";
 import { expect, test } from "./support/test.js";
 

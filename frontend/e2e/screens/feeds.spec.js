@@ -1,4 +1,5 @@
-import { enterLogin, buildStoryFeed, findFeed, getButton, openFeedEditor } from "../support/feedActions.js";
+import { getButton } from "../support/controls.js";
+import { enterLogin, buildStoryFeed, findFeed, openFeedEditor } from "../support/feedActions.js";
 import { expect, test } from "../support/test.js";
 
 const LONG_TITLE = "The Quarterly Proceedings of the Society for Coastal Navigation, Lighthouses and Tide Tables";

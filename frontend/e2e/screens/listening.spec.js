@@ -1,4 +1,5 @@
-import { getButton, openEpisode, openPlayer, openShow, selectInSheet, subscribeToShow } from "../support/listening.js";
+import { getButton, selectInSheet } from "../support/controls.js";
+import { openEpisode, openPlayer, openShow, subscribeToShow } from "../support/listening.js";
 import { expect, test } from "../support/test.js";
 
 const LONG_TITLE =

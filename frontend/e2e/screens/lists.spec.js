@@ -1,3 +1,4 @@
+import { HOUR_MS } from "../../dev/fixtures/durations.js";
 import { dragRow, getFeedRoute, getRows, openRowMenu } from "../support/itemRows.js";
 import { addFilter } from "../support/settings.js";
 import { expect, test } from "../support/test.js";
@@ -12,7 +13,7 @@ const loadUsedLibrary = async (app) => {
         const episode = items.find((item) => item.enclosureUrl);
         library.items.update(episode.key, { playPositionSec: Math.round(episode.durationSec * 0.4) }, "user");
         for (const [index, item] of [items[1], episode, items[6], items[9], items[12], items[20]].entries()) {
-            await itemStates.setSaved(item.key, true, adapters.clock.getTime() - index * 9 * 3_600_000);
+            await itemStates.setSaved(item.key, true, adapters.clock.getTime() - index * 9 * HOUR_MS);
         }
         await itemStates.setRead([items[6].key, items[12].key], true);
     });

@@ -1,4 +1,4 @@
-import { getButton } from "../support/feedActions.js";
+import { getButton } from "../support/controls.js";
 import { addFilter } from "../support/settings.js";
 import { expect, test } from "../support/test.js";
 

@@ -1,4 +1,4 @@
-import { getButton } from "../support/feedActions.js";
+import { getButton } from "../support/controls.js";
 import { getRows } from "../support/itemRows.js";
 import { expect, test } from "../support/test.js";
 

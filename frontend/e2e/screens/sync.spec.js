@@ -1,4 +1,5 @@
 import { TEST_SYNC_KEY } from "../../dev/testSyncKey.js";
+import { getButton } from "../support/controls.js";
 import { expect, test } from "../support/test.js";
 
 const SERVER_URL = "https://sync.example";
@@ -10,12 +11,10 @@ const serveEmptyDataSet = (site) => {
     site.setRoute(`${SERVER_URL}/sync/push`, { body: JSON.stringify({ acceptedCount: 0 }) });
 };
 
-const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
-
 const turnOnSync = async ({ app, page, site }) => {
     serveEmptyDataSet(site);
     await app.open("/settings/sync");
-    await pressButton(page, "Create a sync key");
+    await getButton(page, "Create a sync key").click();
     await expect(page.getByText("Sync is on")).toBeVisible();
 };
 
@@ -24,9 +23,9 @@ test("sync set-up and joining", async ({ app, page }) => {
     await expect(page.getByText("One library, every device")).toBeVisible();
     await app.captureScreen("sync-setup");
 
-    await pressButton(page, "I have a key");
+    await getButton(page, "I have a key").click();
     await page.getByRole("textbox", { name: "Sync key" }).fill(TEST_SYNC_KEY.replace("V", "W"));
-    await pressButton(page, "Join");
+    await getButton(page, "Join").click();
     await expect(page.getByText("That key has a typo")).toBeVisible();
     await app.captureScreen("sync-join-mistyped");
 });
@@ -34,11 +33,11 @@ test("sync set-up and joining", async ({ app, page }) => {
 test("sync by a join link, and without its key", async ({ app, page, site }) => {
     serveEmptyDataSet(site);
     await app.open(`/join-sync?key=${TEST_SYNC_KEY}&server=${SERVER_URL}`);
-    await pressButton(page, "Join");
+    await getButton(page, "Join").click();
     await expect(page.getByText("Join this sync?")).toBeVisible();
     await app.captureScreen("sync-join-confirmation");
 
-    await pressButton(page, "Join and merge");
+    await getButton(page, "Join and merge").click();
     await expect(page.getByText("Sync is on")).toBeVisible();
     await app.evaluate(({ adapters }) => adapters.secretStorage.deleteSecret("sync-key"));
     await app.open("/settings/sync");
@@ -52,7 +51,7 @@ test("sync on", async ({ app, page, site }) => {
 
     await page.getByRole("button", { name: "Add a device" }).click();
     await app.captureScreen("sync-key");
-    await pressButton(page, "Close");
+    await getButton(page, "Close").click();
 
     const progress = { direction: "push", completedCount: 1500, totalCount: 4210 };
     await app.evaluate(({ services }, state) => services.sync.runStore.setState(state), { isSyncing: true, progress });
@@ -63,7 +62,7 @@ test("sync on", async ({ app, page, site }) => {
 test("sync paused and off", async ({ app, page, site }) => {
     await turnOnSync({ app, page, site });
     site.setRoute(`${SERVER_URL}/sync/pull`, { status: 503 });
-    await pressButton(page, "Sync now");
+    await getButton(page, "Sync now").click();
     await expect(page.getByRole("heading", { name: "Sync paused" })).toBeVisible();
     await app.captureScreen("sync-paused");
 
@@ -71,6 +70,6 @@ test("sync paused and off", async ({ app, page, site }) => {
     await expect(page.getByText("Sync is off")).toBeVisible();
     await app.captureScreen("sync-off");
 
-    await pressButton(page, "Delete data on the server");
+    await getButton(page, "Delete data on the server").click();
     await app.captureScreen("sync-delete-confirmation");
 });

@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 
 import { buildRssFeed } from "../../dev/fixtures/buildFeeds.js";
 import { HOUR_MS } from "../../dev/fixtures/durations.js";
+import { getButton, getField, LONG_PRESS_MS } from "./controls.js";
 
 /** Returns an RSS document with the items "Story 1" (the oldest) to "Story <itemCount>". */
 export const buildStoryFeed = (title, itemCount) =>
@@ -15,15 +16,9 @@ export const buildStoryFeed = (title, itemCount) =>
         })),
     });
 
-export const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-
-export const getField = (page, name) => page.getByRole("textbox", { name, exact: true });
-
-export const selectTab = (page, name) => page.getByRole("tab", { name }).click();
-
 /** Long-presses the row of the Feeds tab whose name contains `title`. */
 export const openFeedEditor = async (page, title) => {
-    await page.getByRole("button", { name: title }).click({ delay: 800 });
+    await page.getByRole("button", { name: title }).click({ delay: LONG_PRESS_MS });
     await expect(page.getByRole("heading", { name: "Edit Feed" })).toBeVisible();
 };
 

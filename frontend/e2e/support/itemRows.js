@@ -1,7 +1,8 @@
 import { buildRssFeed } from "../../dev/fixtures/buildFeeds.js";
+import { HOUR_MS } from "../../dev/fixtures/durations.js";
+import { LONG_PRESS_MS } from "./controls.js";
 
 const SWIPE_STEP_COUNT = 8;
-const LONG_PRESS_MS = 800;
 
 /** Serves a feed of `items` at https://<host>.example/feed.xml, subscribes to it and returns the route of its list. */
 export const subscribeToItems = async ({ app, site }, { host, title, category = null, items }) => {
@@ -26,7 +27,7 @@ export const buildStories = (hourOffsets) =>
         title: `Story ${index + 1}`,
         summary:
             "The council met on Tuesday evening and agreed on a plan for the harbor, the ferry and the old market.",
-        publishedAt: Date.now() - hourOffset * 3_600_000,
+        publishedAt: Date.now() - hourOffset * HOUR_MS,
     }));
 
 export const getRows = (page) => page.getByTestId("item-row").filter({ visible: true });

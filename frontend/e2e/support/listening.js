@@ -1,6 +1,7 @@
 import { buildRssFeed } from "../../dev/fixtures/buildFeeds.js";
 import { DAY_MS } from "../../dev/fixtures/durations.js";
 import { getTestEpisode } from "../../dev/fixtures/testEpisodes.js";
+import { getButton, selectInSheet } from "./controls.js";
 
 const SHOW_URL = "https://workshop.example/feed.xml";
 export const SHOW_TITLE = "The Workshop";
@@ -22,9 +23,6 @@ export const subscribeToShow = async ({ app, site }, episodes) => {
     return items.map((item) => item.audio.url);
 };
 
-/** The visible button whose name is the string `name`, or matches the regular expression `name`. */
-export const getButton = (scope, name) => scope.getByRole("button", { name, exact: true }).filter({ visible: true });
-
 export const getEpisodeRow = (scope, title) => getButton(scope, new RegExp(`^${title}, `));
 
 export const getMiniPlayer = (page) => page.getByTestId("mini-player").filter({ visible: true });
@@ -45,12 +43,6 @@ export const openEpisode = async (app, title) => {
 export const openPlayer = async (page) => {
     await getButton(page, /^Open player/).click();
     await getButton(page, "Close player").waitFor();
-};
-
-/** Presses the button `name` of the open sheet or dialog, and waits until that has closed. */
-export const selectInSheet = async (page, name) => {
-    await getButton(page.getByRole("dialog"), name).click();
-    await page.getByRole("dialog").waitFor({ state: "hidden" });
 };
 
 export const selectEpisodeAction = async (page, title, actionName) => {

@@ -1,4 +1,4 @@
-import { getButton } from "./feedActions.js";
+import { getButton } from "./controls.js";
 
 export const addFilter = async (page, term) => {
     await page.getByRole("textbox", { name: "Word or phrase to hide" }).fill(term);

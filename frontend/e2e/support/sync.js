@@ -1,5 +1,4 @@
-import { getField } from "./feedActions.js";
-import { getButton } from "./listening.js";
+import { getButton, getField } from "./controls.js";
 import { expect } from "./test.js";
 
 export const openSyncSettings = (device) => device.open("/settings/sync");
