@@ -1,6 +1,6 @@
 import { createAppError } from "../../utils/createAppError";
 import { createYielder } from "../../utils/createYielder";
-import { getFingerprint } from "../../utils/getFingerprint";
+import { getFingerprint, getFingerprintInSegments } from "../../utils/getFingerprint";
 import { guardWrite } from "./guardWrite";
 
 const ARTICLE_DIRECTORY = "articles";
@@ -9,10 +9,18 @@ const SAVED_DIRECTORY = "saved";
 
 export const getItemFileNames = (item) => [item?.excerptFile, item?.fullFile].filter(Boolean);
 
+const getFileName = (itemKey, fingerprint) => `${itemKey}-${fingerprint}.json`;
+
 /** Returns the `{ fileName, text }` that stores `content`, which is `{ html, baseUrl, chapters? }`. */
 export const serializeArticle = (itemKey, content) => {
     const text = JSON.stringify(content);
-    return { fileName: `${itemKey}-${getFingerprint(text)}.json`, text };
+    return { fileName: getFileName(itemKey, getFingerprint(text)), text };
+};
+
+/** Like `serializeArticle`, but yields to the UI, for `content` of hundreds of kilobytes. */
+export const serializeLongArticle = async (itemKey, content) => {
+    const text = JSON.stringify(content);
+    return { fileName: getFileName(itemKey, await getFingerprintInSegments(text, createYielder())), text };
 };
 
 const parseArticle = (text) => {

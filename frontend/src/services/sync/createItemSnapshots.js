@@ -3,7 +3,7 @@ import { summarizeHtml } from "../content/summarizeHtml";
 import { createStoredItemFinder } from "../feeds/matchStoredItems";
 import { createFeedRecord, createItemRecord } from "../library/records";
 import { normalizeForMatching } from "../search/matchText";
-import { serializeArticle } from "../storage/createArticleFiles";
+import { serializeLongArticle } from "../storage/createArticleFiles";
 import { createRecordKey, ITEM_TYPES, parseRecordKey } from "./recordTypes";
 
 const ITEM_FIELDS = [
@@ -37,7 +37,7 @@ export const createItemSnapshots = ({ adapters: { random }, library, filters, le
 
     const writeContent = async (itemKey, content) => {
         if (!content) return null;
-        const article = serializeArticle(itemKey, content);
+        const article = await serializeLongArticle(itemKey, content);
         await articleFiles.writeArticle(article);
         return article.fileName;
     };
