@@ -48,7 +48,8 @@ const MESSAGES = {
     "silence-decode": "Silence can't be removed from this kind of audio.",
     "silence-write": "Couldn't prepare the shortened audio. Your device may be low on space.",
     "silence-too-large": "This episode is too large to shorten while streaming. Download it first.",
-    "silence-mismatch": "The site sent a different version of this episode. Silence is removed the next time you play it.",
+    "silence-mismatch":
+        "The site sent a different version of this episode. Silence is removed the next time you play it.",
     "write-failed": "Couldn't save to this device. Free up some space and try again.",
     "read-failed": "Couldn't read your library. Nothing was changed.",
     "newer-schema": "Your library was saved by a newer version of Dogear. Update the app to open it.",
