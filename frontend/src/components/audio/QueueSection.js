@@ -76,6 +76,8 @@ export const QueueSection = ({ scrollRef, initialCount, onOpen }) => {
                     scrollableRef={scrollRef}
                     overDrag="vertical"
                     dragActivationDelay={0}
+                    // Activation is asynchronous even without a delay, and by default a quick first move cancels it.
+                    dragActivationFailOffset={Infinity}
                     activeItemScale={1.02}
                     enableActiveItemSnap={false}
                     onDragStart={() => haptics.triggerImpact()}
