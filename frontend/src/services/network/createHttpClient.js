@@ -43,7 +43,8 @@ const getValidator = (response, name) => /^[ -~]{1,1024}$/.exec(response.headers
 
 const readBody = async (response, maxBytes, onProgress) => {
     const createSizeError = () => createAppError("too-large", `Response body exceeds ${maxBytes} bytes`, { maxBytes });
-    if (Number(response.headers.get("content-length")) > maxBytes) throw createSizeError();
+    const contentLength = Number(response.headers.get("content-length"));
+    if (contentLength > maxBytes) throw createSizeError();
     const reader = response.body?.getReader();
     const chunks = [];
     let byteCount = 0;
@@ -52,6 +53,10 @@ const readBody = async (response, maxBytes, onProgress) => {
         chunks.push({ offset: byteCount, bytes: result.value });
         byteCount += result.value.length;
         if (byteCount > maxBytes) throw createSizeError();
+    }
+    // Expo's fetch on Android ends the stream without an error when the connection fails before the first read.
+    if (byteCount < contentLength && !response.headers.get("content-encoding")) {
+        throw new Error(`Response body ended after ${byteCount} of ${contentLength} bytes`);
     }
     const body = new Uint8Array(byteCount);
     for (const { offset, bytes } of chunks) body.set(bytes, offset);

@@ -187,3 +187,17 @@ test("a request that broke while the app was suspended is sent again", async () 
     });
     expect((await fetchPage()).bytes).toHaveLength(4);
 });
+
+test("a body shorter than its Content-Length is a failed request", async () => {
+    const { fetch, fetchPage } = setUpClient();
+    fetch.setResponse(PAGE_URL, { headers: { "content-length": "100" }, body: "<rss>" });
+
+    await expect(fetchPage()).rejects.toMatchObject({ code: "unreachable" });
+});
+
+test("a compressed body may decode to fewer bytes than its Content-Length", async () => {
+    const { fetch, fetchPage } = setUpClient();
+    fetch.setResponse(PAGE_URL, { headers: { "content-length": "25", "content-encoding": "gzip" }, body: "<rss>" });
+
+    expect((await fetchPage()).bytes).toHaveLength(5);
+});
