@@ -23,7 +23,9 @@ const startPreview = async () => {
 
     registerRootComponent(() => <App adapters={adapters} services={services} />);
     window.dogearPreview = { adapters, services, loadSampleLibrary, setFontScale };
-    if (!config.isTest) showSampleLibraryButton(loadSampleLibrary);
+    if (config.isTest) return;
+    await services.start();
+    if (services.library.getSubscribedFeeds().length === 0) showSampleLibraryButton(loadSampleLibrary);
 };
 
 startPreview();
