@@ -8,15 +8,15 @@ const FEED_URL = "https://meridian.example/feed.xml";
 /** Loads the sample library with some items read, some saved and one episode started. */
 const loadUsedLibrary = async (app) => {
     await app.loadSampleLibrary();
-    await app.evaluate(async ({ adapters, services: { itemLists, itemStates, library } }) => {
+    await app.evaluate(async ({ adapters, services: { itemLists, itemStates, library } }, hourMs) => {
         const items = itemLists.listItems({ type: "unread" });
         const episode = items.find((item) => item.enclosureUrl);
         library.items.update(episode.key, { playPositionSec: Math.round(episode.durationSec * 0.4) }, "user");
         for (const [index, item] of [items[1], episode, items[6], items[9], items[12], items[20]].entries()) {
-            await itemStates.setSaved(item.key, true, adapters.clock.getTime() - index * 9 * HOUR_MS);
+            await itemStates.setSaved(item.key, true, adapters.clock.getTime() - index * 9 * hourMs);
         }
         await itemStates.setRead([items[6].key, items[12].key], true);
-    });
+    }, HOUR_MS);
 };
 
 const openList = async (app, route) => {
