@@ -28,7 +28,7 @@ test("a feed is previewed with its three latest items, and survives a restart", 
     await expect(page.getByText(/^Story \d$/)).toHaveText(["Story 5", "Story 4", "Story 3"]);
     await getButton(page, "Subscribe").click();
     await expect(getButton(page, "Gazette, 5 unread")).toBeVisible();
-    await app.reload();
+    await app.open("/");
     await expect(getButton(page, "Gazette, 5 unread")).toBeVisible();
 });
 

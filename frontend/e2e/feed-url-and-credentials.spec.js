@@ -73,7 +73,7 @@ test("a protected feed asks for its password and refreshes after a restart", asy
     await expect(getButton(page, "Letter, 3 unread")).toBeVisible();
 
     serveFeed(site, FEED_URL, 4, LOGIN);
-    await app.reload();
+    await app.open("/");
     await getButton(page, "Refresh").click();
 
     await expect(getButton(page, "Letter, 4 unread")).toBeVisible();

@@ -40,7 +40,7 @@ test("acceptance check 7: a keep limit of 25 leaves the 25 newest items and the 
     await getButton(page, "Refresh").click();
 
     await expect(getButton(page, "Gazette, 26 unread")).toBeVisible();
-    await app.reload();
+    await app.open("/");
     const titles = await app.evaluate(async ({ services: { library } }) => {
         await library.waitForItems();
         return library.items.getAll().map(({ title }) => title);
@@ -72,7 +72,7 @@ test("edits and collapsed categories survive a restart", async ({ app, page, sit
     await getButton(page, "Save").click();
     await getButton(page, "Collapse News").click();
 
-    await app.reload();
+    await app.open("/");
 
     await expect(getButton(page, "Local, 10 unread")).toBeVisible();
     await expect(getButton(page, "Evening Gazette, 10 unread")).toBeVisible();

@@ -10,6 +10,7 @@ const saveStories = async ({ app, site }, titles) => {
     }
     await app.page.getByRole("button", { name: "Back" }).click();
     await app.page.getByRole("tab", { name: "Saved" }).click();
+    await app.page.waitForURL("**/saved");
 };
 
 test("Saved lists the newest saved first, also after a restart", async ({ app, page, site }) => {
