@@ -11,6 +11,8 @@ export default defineConfig({
     outputDir: `test-results/${process.env.E2E_RUN_ID}`,
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
+    // A flow that passes only on its retry is listed as flaky in the report.
+    retries: process.env.CI ? 1 : 0,
     reporter: "list",
     timeout: 60_000,
     expect: { timeout: 10_000 },
